@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import type { Permission } from './permissions';
+
+/**
+ * Who may call a route: anyone (`public`), any signed-in user (`account`), any active member of
+ * the portal in `X-Portal-Id` (`member`), or a member with the named permission.
+ */
+export type RouteAccess = 'public' | 'account' | 'member' | Permission;
+
+export interface RouteDefinition {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Relative to `/api`, with `:name` parameters. */
+  path: string;
+  summary: string;
+  access: RouteAccess;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** JSON when omitted. `form` marks the OAuth routes. */
+  bodyFormat?: 'form';
+  response: z.ZodType;
+  /** 200 when omitted. */
+  status?: 201 | 202 | 204;
+}
+
+export type RouteGroup = Record<string, RouteDefinition>;
+
+export function isPortalRoute(route: RouteDefinition): boolean {
+  return route.access !== 'public' && route.access !== 'account';
+}
+
+/** The server stores the response under the key, so the routes that return secrets are excluded. */
+export function acceptsIdempotencyKey(route: RouteDefinition): boolean {
+  return route.method !== 'get' && !route.path.startsWith('/auth/');
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** The request as a client writes it. */
+export type RequestOf<Route> = { [Part in RequestPart & keyof Route]: z.input<Route[Part]> };
+
+/** The request after validation, with defaults applied. */
+export type ParsedRequestOf<Route> = { [Part in RequestPart & keyof Route]: z.output<Route[Part]> };
