@@ -1,0 +1,17 @@
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import packageJson from './package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/index.ts', 'src/cli.ts'],
+  outdir: 'dist',
+  entryNames: '[name]',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The contract is TypeScript source, so it is the only dependency that is bundled.
+  external: Object.keys(packageJson.dependencies).filter((name) => name !== '@deskfolk/contract'),
+});

@@ -1,0 +1,4 @@
+import { createIdGenerator } from '@deskfolk/contract';
+import { randomBytes } from 'node:crypto';
+
+export const generateId = createIdGenerator(randomBytes);
