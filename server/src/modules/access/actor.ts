@@ -1,0 +1,106 @@
+import {
+  type AiSettings,
+  computeEffectivePermissions,
+  type Permission,
+  type Section,
+} from '@deskfolk/contract';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { AppContext } from '../../lib/context';
+import {
+  type PortalTransaction,
+  runInPortal,
+  type Transaction,
+} from '../../lib/database/transaction';
+import { AppError } from '../../lib/errors';
+import { users } from '../account/tables';
+import { memberships } from '../members/tables';
+import { portals } from '../portals/tables';
+
+/** A signed-in user outside any portal. */
+export interface AccountActor extends Transaction {
+  userId: string;
+  sessionId: string;
+}
+
+/** Who acts in a portal, and with what access. Every portal service takes one. */
+export interface Actor extends PortalTransaction {
+  userId: string;
+  displayName: string;
+  timeZone: string;
+  aiSettings: AiSettings;
+  enabledSections: Section[];
+  permissions: Permission[];
+  /** The other users who will see what is read. A record must be visible to all of them. */
+  audienceIds: string[];
+  /** The agent that acts for the user, if any. */
+  agentId: string | null;
+}
+
+export async function loadActor(tx: PortalTransaction, userId: string): Promise<Actor> {
+  const [member] = await tx.db
+    .select({
+      role: memberships.role,
+      permissions: memberships.permissions,
+      status: memberships.status,
+      enabledSections: portals.enabledSections,
+      displayName: users.displayName,
+      timeZone: users.timeZone,
+      aiSettings: {
+        length: users.length,
+        tone: users.tone,
+        language: users.language,
+        confirmActions: users.confirmActions,
+      },
+    })
+    .from(memberships)
+    .innerJoin(portals, eq(portals.id, memberships.portalId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.userId, userId));
+
+  if (!member) throw new AppError('not_a_member', 'The user is not a member of this portal.');
+  if (member.status === 'suspended')
+    throw new AppError('membership_suspended', 'The membership is suspended.');
+  const { displayName, timeZone, aiSettings, enabledSections } = member;
+  return {
+    ...tx,
+    userId,
+    displayName,
+    timeZone,
+    aiSettings,
+    enabledSections,
+    permissions: computeEffectivePermissions(member),
+    audienceIds: [],
+    agentId: null,
+  };
+}
+
+export function runAsMember<Result>(
+  app: AppContext,
+  member: { portalId: string; userId: string },
+  operation: (actor: Actor) => Promise<Result>,
+) {
+  return runInPortal(app, member.portalId, async (tx) =>
+    operation(await loadActor(tx, member.userId)),
+  );
+}
+
+export function hasPermission(actor: Actor, permission: Permission): boolean {
+  return actor.permissions.includes(permission);
+}
+
+export function requirePermission(actor: Actor, permission: Permission): void {
+  if (!hasPermission(actor, permission)) {
+    throw new AppError('permission_denied', `Permission "${permission}" is required.`);
+  }
+}
+
+/** Applies a one-user visibility rule to the actor and to everyone in its audience. */
+export function isVisibleToAll(
+  actor: Actor,
+  isVisibleTo: (userId: SQLWrapper | string) => SQL,
+): SQL {
+  if (actor.audienceIds.length === 0) return sql`(${isVisibleTo(actor.userId)})`;
+  return sql`((${isVisibleTo(actor.userId)}) and not exists (
+    select 1 from unnest(${sql.param(actor.audienceIds)}::text[]) as audience(viewer_id)
+    where (${isVisibleTo(sql`audience.viewer_id`)}) is not true))`;
+}

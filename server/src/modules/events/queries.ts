@@ -1,0 +1,98 @@
+import type { CalendarEvent, EventQuery, Page } from '@deskfolk/contract';
+import { and, eq, getTableColumns, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { filterEqual, filterWords, selectSubquery } from '../../lib/database/conditions';
+import { createPaginator, type SortOrder } from '../../lib/database/pagination';
+import { lockRow } from '../../lib/database/transaction';
+import { requireFound } from '../../lib/errors';
+import { type Actor, hasPermission, isVisibleToAll } from '../access/actor';
+import { projects } from '../projects/tables';
+import { isProjectMember } from '../projects/visibility';
+import { eventAttendees, events } from './tables';
+
+function isAttendee(userId: SQLWrapper | string): SQL {
+  return sql`exists (select 1 from ${eventAttendees}
+    where ${eventAttendees.eventId} = ${events.id} and ${eventAttendees.userId} = ${userId})`;
+}
+
+export function isEventVisible(actor: Actor): SQL {
+  return isVisibleToAll(
+    actor,
+    (userId) => sql`${isAttendee(userId)} or ${isProjectMember(events.projectId, userId)}`,
+  );
+}
+
+export const eventAttendeeIds = selectSubquery<string[]>(
+  sql`array(select ${eventAttendees.userId} from ${eventAttendees}
+    where ${eventAttendees.eventId} = ${events.id} order by ${eventAttendees.userId} collate "C")`,
+);
+
+export function overlapsRange(from: string | undefined, to: string | undefined) {
+  return and(from ? gt(events.end, from) : undefined, to ? lt(events.start, to) : undefined);
+}
+
+function selectEvents(actor: Actor, ...conditions: (SQL | undefined)[]) {
+  return actor.db
+    .select({
+      ...getTableColumns(events),
+      attendeeIds: eventAttendeeIds,
+      projectStatus: projects.status,
+    })
+    .from(events)
+    .leftJoin(projects, eq(projects.id, events.projectId))
+    .where(and(...conditions));
+}
+
+function presentEvent(
+  actor: Actor,
+  row: Awaited<ReturnType<typeof selectEvents>>[number],
+): CalendarEvent {
+  const canWrite = hasPermission(actor, 'calendar.write') && row.projectStatus !== 'archived';
+  const isCreator = row.createdBy === actor.userId;
+  return {
+    ...row,
+    canEdit: canWrite && isCreator,
+    canLeave: canWrite && !isCreator && row.attendeeIds.includes(actor.userId),
+  };
+}
+
+const BY_START: SortOrder<CalendarEvent> = {
+  direction: 'asc',
+  keys: [
+    { column: events.start, type: 'instant' },
+    { column: sql`${events.id} collate "C"`, type: 'text' },
+  ],
+  getValues: (event) => [event.start, event.id],
+};
+
+export async function listEvents(actor: Actor, query: EventQuery): Promise<Page<CalendarEvent>> {
+  const filter = and(
+    isEventVisible(actor),
+    overlapsRange(query.from, query.to),
+    query.attendeeId ? isAttendee(query.attendeeId) : undefined,
+    filterEqual(events.projectId, query.projectId),
+    filterWords(events.foldedTitle, query.search),
+  );
+  const paginator = createPaginator(query, BY_START);
+  const rows = await selectEvents(actor, filter, paginator.condition)
+    .orderBy(...paginator.orderBy)
+    .limit(paginator.rowLimit);
+  return paginator.buildPage(
+    rows.map((row) => presentEvent(actor, row)),
+    query.includeCount ? await actor.db.$count(events, filter) : undefined,
+  );
+}
+
+export async function getEvent(actor: Actor, id: string): Promise<CalendarEvent> {
+  return presentEvent(
+    actor,
+    requireFound(
+      await selectEvents(actor, eq(events.id, id), isEventVisible(actor)),
+      `Event ${id}`,
+    ),
+  );
+}
+
+export async function lockEvent(actor: Actor, id: string): Promise<CalendarEvent> {
+  await lockRow(actor, events.id, id);
+  return getEvent(actor, id);
+}

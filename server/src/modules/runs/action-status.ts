@@ -1,0 +1,36 @@
+import type { ActivityKind } from '@deskfolk/contract';
+import { eq } from 'drizzle-orm';
+import { without } from 'es-toolkit';
+import type { PortalTransaction } from '../../lib/database/transaction';
+import { recordActivity } from '../activity/service';
+import { type ActionRow, agentActions, type RunRow } from './tables';
+
+/** Writes an action's outcome and its audit entry, in the caller's transaction. */
+export async function recordActionOutcome(
+  tx: PortalTransaction,
+  run: RunRow,
+  action: ActionRow,
+  kind: ActivityKind,
+  changes: Partial<ActionRow>,
+): Promise<ActionRow> {
+  const values = { decidedAt: action.decidedAt ?? tx.now, ...changes };
+  await tx.db.update(agentActions).set(values).where(eq(agentActions.id, action.id));
+  const updated = { ...action, ...values };
+  await recordActivity(tx, {
+    kind,
+    userId: run.requestedBy,
+    agentId: run.agentId,
+    targetId: action.target,
+    details: {
+      runId: run.id,
+      actionId: action.id,
+      tool: action.tool,
+      scope: action.type,
+      reason: updated.reason,
+      fieldNames: without(Object.keys(updated.payload), 'id'),
+      operation: action.preview.operation,
+      targetType: action.preview.targetType,
+    },
+  });
+  return updated;
+}

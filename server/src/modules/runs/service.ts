@@ -1,0 +1,125 @@
+import {
+  type AgentRun,
+  type AiSettings,
+  HOUR_MS,
+  isRunFinished,
+  LIMITS,
+  type Message,
+} from '@deskfolk/contract';
+import { and, count, eq, gt, isNull, sql } from 'drizzle-orm';
+import { shiftInstant } from '../../lib/clock';
+import { acquireLock } from '../../lib/database/transaction';
+import { AppError, requireFound } from '../../lib/errors';
+import { generateId } from '../../lib/ids';
+import { truncateText } from '../../lib/text';
+import { type Actor, requirePermission } from '../access/actor';
+import { requireUsableAgent } from '../agents/service';
+import { messages } from '../messages/tables';
+import { getRun, lockOwnRun } from './queries';
+import { cancelRun, computeRunDeadline, enqueueRun, publishRun } from './state';
+import { agentRuns } from './tables';
+
+async function enforceRunLimits(actor: Actor): Promise<void> {
+  const { AI_CONCURRENT_RUNS, AI_RUNS_PER_HOUR } = actor.app.settings;
+  await acquireLock(actor, `runs:${actor.userId}`);
+  const counts = await actor.db
+    .select({
+      hourlyCount: count(),
+      activeCount: sql<number>`(count(*) filter (where ${agentRuns.status} in ('queued', 'running')))::int`,
+    })
+    .from(agentRuns)
+    .where(
+      and(
+        eq(agentRuns.requestedBy, actor.userId),
+        gt(agentRuns.startedAt, shiftInstant(actor.now, -HOUR_MS)),
+      ),
+    );
+  const { hourlyCount, activeCount } = requireFound(counts, 'The run count');
+
+  if (hourlyCount >= AI_RUNS_PER_HOUR) {
+    throw new AppError(
+      'hourly_run_limit',
+      `The user has reached AI_RUNS_PER_HOUR (${AI_RUNS_PER_HOUR}).`,
+    );
+  }
+  // One user never occupies more than half of the workers.
+  const maxActiveCount = Math.max(1, Math.floor(AI_CONCURRENT_RUNS / 2));
+  if (activeCount >= maxActiveCount) {
+    throw new AppError(
+      'too_many_runs',
+      `The user already has ${maxActiveCount} queued or running runs.`,
+    );
+  }
+}
+
+interface NewRun {
+  id: string;
+  agentId: string;
+  message: Message;
+  projectId: string | null;
+  aiSettings?: Partial<AiSettings>;
+  retriedRunId?: string;
+}
+
+export async function startRun(
+  actor: Actor,
+  { message, aiSettings, ...values }: NewRun,
+): Promise<void> {
+  await requireUsableAgent(actor, values.agentId);
+  await enforceRunLimits(actor);
+  const inserted = await actor.db
+    .insert(agentRuns)
+    .values({
+      ...values,
+      chatId: message.chatId,
+      messageId: message.id,
+      request: truncateText(message.text, LIMITS.titleLength),
+      requestedBy: actor.userId,
+      aiSettings: { ...actor.aiSettings, ...aiSettings },
+      deadlineAt: computeRunDeadline(actor.now),
+      startedAt: actor.now,
+      updatedAt: actor.now,
+    })
+    .returning();
+  await enqueueRun(actor, values.id);
+  await publishRun(actor, requireFound(inserted, 'The inserted run'));
+}
+
+export async function cancelOwnRun(actor: Actor, id: string): Promise<AgentRun> {
+  const run = await lockOwnRun(actor, id);
+  if (!isRunFinished(run.status)) await cancelRun(actor, run, 'cancelled');
+  else if (run.status !== 'cancelled')
+    throw new AppError('run_finished', `Run ${id} is already ${run.status}.`);
+  return getRun(actor, id);
+}
+
+/** A run has at most one retry, whose prompt lists the outcomes of the earlier actions. */
+export async function retryRun(actor: Actor, id: string): Promise<AgentRun> {
+  requirePermission(actor, 'chats.write');
+  const run = await lockOwnRun(actor, id);
+  if (run.status !== 'failed' && run.status !== 'cancelled') {
+    throw new AppError(
+      'invalid_input',
+      `Run ${id} is ${run.status}; expected failed or cancelled.`,
+    );
+  }
+  const [existingRetry] = await actor.db
+    .select({ id: agentRuns.id })
+    .from(agentRuns)
+    .where(eq(agentRuns.retriedRunId, id));
+  if (existingRetry) return getRun(actor, existingRetry.id);
+
+  const requests = await actor.db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.id, run.messageId), isNull(messages.deletedAt)));
+  const retryId = generateId('run');
+  await startRun(actor, {
+    id: retryId,
+    retriedRunId: id,
+    agentId: run.agentId,
+    projectId: run.projectId,
+    message: requireFound(requests, `Message ${run.messageId}`),
+  });
+  return getRun(actor, retryId);
+}

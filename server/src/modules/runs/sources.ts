@@ -1,0 +1,109 @@
+import { type RecordLink, type RecordType, recordTypeSchema, type Scope } from '@deskfolk/contract';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { uniq, uniqBy } from 'es-toolkit';
+import { isAnyOf } from '../../lib/database/conditions';
+import { type Actor, hasPermission } from '../access/actor';
+import { chats } from '../chats/tables';
+import { isChatVisible } from '../chats/visibility';
+import { decisions } from '../decisions/tables';
+import { isEventVisible } from '../events/queries';
+import { events } from '../events/tables';
+import { projects } from '../projects/tables';
+import { isProjectVisible } from '../projects/visibility';
+import { tasks } from '../tasks/tables';
+import type { ActionRow, RunRow } from './tables';
+
+interface VisibilityRule {
+  scope: Scope;
+  /** Absent when the scope alone grants sight of every record of the type. */
+  rows?: { idColumn: PgColumn; isVisible(actor: Actor): SQL };
+}
+
+const VISIBILITY_RULES: Record<RecordType, VisibilityRule> = {
+  person: { scope: 'people.read' },
+  calendar: { scope: 'calendar.read' },
+  project: {
+    scope: 'projects.read',
+    rows: { idColumn: projects.id, isVisible: (actor) => isProjectVisible(actor, projects.id) },
+  },
+  task: {
+    scope: 'tasks.read',
+    rows: { idColumn: tasks.id, isVisible: (actor) => isProjectVisible(actor, tasks.projectId) },
+  },
+  decision: {
+    scope: 'decisions.read',
+    rows: {
+      idColumn: decisions.id,
+      isVisible: (actor) => isProjectVisible(actor, decisions.projectId),
+    },
+  },
+  event: { scope: 'calendar.read', rows: { idColumn: events.id, isVisible: isEventVisible } },
+  chat: {
+    scope: 'chats.read',
+    rows: { idColumn: chats.id, isVisible: (actor) => isChatVisible(actor, chats.id) },
+  },
+};
+
+export type Visibility = 'visible' | 'hidden' | 'deleted';
+
+async function loadVisibility(
+  actor: Actor,
+  type: RecordType,
+  ids: string[],
+): Promise<Visibility[]> {
+  const { scope, rows: rule } = VISIBILITY_RULES[type];
+  if (!hasPermission(actor, scope)) return ids.map(() => 'hidden');
+  if (!rule) return ids.map(() => 'visible');
+
+  const { rows } = await actor.db.execute<{ id: string; visibility: Visibility }>(sql`
+    select ${rule.idColumn} as id, case when ${rule.isVisible(actor)} then 'visible' else 'hidden' end as visibility
+    from ${rule.idColumn.table} where ${isAnyOf(rule.idColumn, ids)}`);
+  const visibilityById = new Map(rows.map((row) => [row.id, row.visibility]));
+  return ids.map((id) => visibilityById.get(id) ?? 'deleted');
+}
+
+/** Groups `records` by whether the actor and its whole audience may see them now. Keeps the order. */
+export async function classifyRecords<Link extends Pick<RecordLink, 'type' | 'id'>>(
+  actor: Actor,
+  records: Link[],
+): Promise<Record<Visibility, Link[]>> {
+  const visibilityByRecord = new Map<Link, Visibility | undefined>();
+  for (const type of uniq(records.map((record) => record.type))) {
+    const recordsOfType = records.filter((record) => record.type === type);
+    const visibilities = await loadVisibility(
+      actor,
+      type,
+      recordsOfType.map((record) => record.id),
+    );
+    recordsOfType.forEach((record, index) => visibilityByRecord.set(record, visibilities[index]));
+  }
+  const filterRecords = (visibility: Visibility) =>
+    records.filter((record) => visibilityByRecord.get(record) === visibility);
+  return {
+    visible: filterRecords('visible'),
+    hidden: filterRecords('hidden'),
+    deleted: filterRecords('deleted'),
+  };
+}
+
+export function deduplicateRecords<Link extends RecordLink>(records: Link[]): Link[] {
+  return uniqBy(records, ({ type, id }) => `${type}:${id}`);
+}
+
+/** Empty for an action whose target is not a record that can be opened, such as a message. */
+export function linkActionTarget({ preview, target }: ActionRow): RecordLink[] {
+  const { data: type } = recordTypeSchema.safeParse(preview.targetType);
+  return type ? [{ type, id: target, title: preview.title }] : [];
+}
+
+/** The records that the run changed, followed by those that it read. */
+export function listRunSources(run: RunRow, actions: ActionRow[]): RecordLink[] {
+  const changed = actions
+    .filter((action) => action.status === 'executed')
+    .flatMap(linkActionTarget);
+  const read = run.readRecords
+    .filter((record) => record.type !== 'calendar')
+    .map(({ type, id, title }) => ({ type, id, title }));
+  return deduplicateRecords([...changed, ...read]);
+}

@@ -1,0 +1,121 @@
+import { isRunFinished, LIMITS, RUN_TRANSITIONS, type RunErrorCode } from '@deskfolk/contract';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { shiftInstant } from '../../lib/clock';
+import type { PortalTransaction } from '../../lib/database/transaction';
+import { requireFound } from '../../lib/errors';
+import { enqueueJob } from '../../lib/job-queue';
+import { createEmitCommand, getChatRoom, getMemberRoom } from '../../lib/realtime-commands';
+import { deleteNotifications, notifyUsers } from '../notifications/service';
+import { recordActionOutcome } from './action-status';
+import { listActions, presentForeignRun, presentOwnRun } from './queries';
+import { agentRuns, type RunRow } from './tables';
+
+export async function publishRun(tx: PortalTransaction, run: RunRow): Promise<void> {
+  const actions = run.turns.length > 0 ? await listActions(tx, [run.id]) : [];
+  const requesterRoom = getMemberRoom(tx.portalId, run.requestedBy);
+  tx.commands.push(
+    createEmitCommand([requesterRoom], 'run:update', presentOwnRun(run, actions)),
+    createEmitCommand(
+      [getChatRoom(tx.portalId, run.chatId)],
+      'run:update',
+      presentForeignRun(run),
+      [requesterRoom],
+    ),
+  );
+}
+
+export async function lockRun(tx: PortalTransaction, id: string): Promise<RunRow> {
+  return requireFound(
+    await tx.db.select().from(agentRuns).where(eq(agentRuns.id, id)).for('no key update'),
+    `Run ${id}`,
+  );
+}
+
+/** The only way in which a run changes. The caller must hold its row lock. */
+export async function updateRun(
+  tx: PortalTransaction,
+  run: RunRow,
+  changes: Partial<RunRow>,
+): Promise<RunRow> {
+  const status = changes.status ?? run.status;
+  if (status !== run.status && !RUN_TRANSITIONS[run.status].includes(status)) {
+    throw new Error(`Run ${run.id} cannot change from status "${run.status}" to "${status}".`);
+  }
+  const values = {
+    ...changes,
+    revision: run.revision + 1,
+    updatedAt: tx.now,
+    finishedAt: isRunFinished(status) ? (run.finishedAt ?? tx.now) : null,
+  };
+  await tx.db.update(agentRuns).set(values).where(eq(agentRuns.id, run.id));
+  const updated = { ...run, ...values };
+  await publishRun(tx, updated);
+  return updated;
+}
+
+/** Sends the run again under a new revision: after a change to its actions, or as a heartbeat. */
+export function republishRun(tx: PortalTransaction, run: RunRow): Promise<RunRow> {
+  return updateRun(tx, run, {});
+}
+
+export function hasLiveLease(run: RunRow, now: string): boolean {
+  return run.leaseExpiresAt !== null && run.leaseExpiresAt > now;
+}
+
+export function enqueueRun(tx: PortalTransaction, runId: string): Promise<void> {
+  return enqueueJob(tx, 'execute_run', { portalId: tx.portalId, runId }, runId);
+}
+
+export function computeRunDeadline(now: string): string {
+  return shiftInstant(now, LIMITS.runTimeoutMs);
+}
+
+export function notifyRunFinished(tx: PortalTransaction, run: RunRow): Promise<void> {
+  return notifyUsers(tx, [run.requestedBy], {
+    kind: 'run_finished',
+    refId: run.chatId,
+    senderId: run.agentId,
+    title: run.request,
+  });
+}
+
+export function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
+  return deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
+}
+
+export async function failRun(
+  tx: PortalTransaction,
+  run: RunRow,
+  errorCode: RunErrorCode,
+  error: string,
+): Promise<void> {
+  await updateRun(tx, run, { status: 'failed', errorCode, error });
+  await notifyRunFinished(tx, run);
+  tx.commands.push({ type: 'abort_run', runId: run.id });
+}
+
+export async function cancelRun(
+  tx: PortalTransaction,
+  run: RunRow,
+  reason: 'cancelled' | 'expired',
+): Promise<RunRow> {
+  for (const action of await listActions(tx, [run.id])) {
+    if (action.status === 'proposed')
+      await recordActionOutcome(tx, run, action, 'action_rejected', { status: 'rejected', reason });
+  }
+  if (run.status === 'awaiting_approval') await clearApprovalNotification(tx, run);
+  tx.commands.push({ type: 'abort_run', runId: run.id });
+  return updateRun(tx, run, { status: 'cancelled' });
+}
+
+export async function cancelOpenRuns(
+  tx: PortalTransaction,
+  ...conditions: [SQL, ...SQL[]]
+): Promise<void> {
+  const openRuns = await tx.db
+    .select()
+    .from(agentRuns)
+    .where(and(isNull(agentRuns.finishedAt), ...conditions))
+    .for('no key update');
+  for (const run of openRuns) await cancelRun(tx, run, 'cancelled');
+}
