@@ -1,0 +1,65 @@
+import type { AgentAction } from '@deskfolk/contract';
+import { eq } from 'drizzle-orm';
+import { AppError } from '../../lib/errors';
+import type { Actor } from '../../modules/access/actor';
+import { lockOwnAction } from '../../modules/runs/queries';
+import { republishRun } from '../../modules/runs/state';
+import { type ActionRow, agentActions, type RunRow } from '../../modules/runs/tables';
+import { type AgentActor, loadRunAccess } from '../run-access';
+import { getWriteTool } from '../tools';
+import { parseToolInput } from '../tools/arguments';
+import type { Payload } from '../tools/definition';
+import { requireScope } from './execute';
+import { previewWrite } from './preview';
+
+const TARGET_FIELD_NAMES = ['id', 'chatId', 'recipientId'];
+
+export function requireProposed(action: ActionRow): void {
+  if (action.status !== 'proposed')
+    throw new AppError('already_decided', `Action ${action.id} is already ${action.status}.`);
+}
+
+/** Merges `edit` into the action's payload and checks the result like a new proposal. */
+export async function applyEdit(
+  actor: AgentActor,
+  run: RunRow,
+  action: ActionRow,
+  edit: Payload,
+): Promise<ActionRow> {
+  requireScope(actor, action);
+  const changedTargetField = TARGET_FIELD_NAMES.find(
+    (name) => name in edit && edit[name] !== action.payload[name],
+  );
+  if (changedTargetField)
+    throw new AppError(
+      'invalid_input',
+      `payload.${changedTargetField}: An edit cannot change the target`,
+    );
+
+  const tool = getWriteTool(action.tool);
+  const payload = parseToolInput(
+    tool,
+    { ...action.payload, ...edit },
+    { timeZone: actor.timeZone, projectId: run.projectId },
+  );
+  const changes = {
+    payload,
+    preview: await previewWrite(actor, { tool, target: action.target, payload }),
+    isEdited: true,
+  };
+  await actor.db.update(agentActions).set(changes).where(eq(agentActions.id, action.id));
+  return { ...action, ...changes };
+}
+
+export async function editAction(
+  requester: Actor,
+  actionId: string,
+  edit: Payload,
+): Promise<AgentAction> {
+  const { run, action } = await lockOwnAction(requester, actionId);
+  requireProposed(action);
+  const { actor } = await loadRunAccess(requester, run);
+  const edited = await applyEdit(actor, run, action, edit);
+  await republishRun(requester, run);
+  return edited;
+}

@@ -1,0 +1,113 @@
+import type { AppContext } from '../lib/context';
+import { type PortalTransaction, runInPortal } from '../lib/database/transaction';
+import type { JobPayload } from '../lib/job-queue';
+import { listActions } from '../modules/runs/queries';
+import { failRun, lockRun, updateRun } from '../modules/runs/state';
+import type { RunRow } from '../modules/runs/tables';
+import { buildClaim, isClaimable, releaseLease, runWithLease, startLeaseRenewal } from './lease';
+import { callModel } from './model/call-model';
+import type { ModelResponse } from './model/read-response';
+import { buildModelRequest, type RequestSource } from './prompt/model-request';
+import { buildRunPrompt } from './prompt/run-prompt';
+import { type AgentActor, verifyRunAccess } from './run-access';
+import { RunFailure } from './run-failure';
+import { applyModelResponse } from './step';
+import { createTextStream } from './text-stream';
+import { listOfferedTools } from './tools';
+
+async function loadRequestSource(actor: AgentActor, run: RunRow): Promise<RequestSource> {
+  const actions = run.turns.length > 0 ? await listActions(actor, [run.id]) : [];
+  return { run, actions, tools: listOfferedTools(actor), timeZone: actor.timeZone };
+}
+
+/** Null when there is nothing to do: the run has ended, waits for approval or has a live worker. */
+async function claimRun(tx: PortalTransaction, runId: string): Promise<RequestSource | null> {
+  const run = await lockRun(tx, runId);
+  if (!isClaimable(run, tx.now)) return null;
+  try {
+    const access = await verifyRunAccess(tx, run);
+    const promptFields = run.prompt ? {} : await buildRunPrompt(access, run);
+    return await loadRequestSource(
+      access.actor,
+      await updateRun(tx, run, { ...promptFields, ...buildClaim(run, tx.now) }),
+    );
+  } catch (error) {
+    if (!(error instanceof RunFailure)) throw error;
+    await failRun(tx, run, error.code, error.message);
+    return null;
+  }
+}
+
+async function requestResponse(
+  app: AppContext,
+  source: RequestSource,
+  abortSignal: AbortSignal,
+): Promise<ModelResponse> {
+  if (!app.model)
+    throw new RunFailure('no_model', 'No model is connected. Set AI_BASE_URL and AI_MODEL.');
+  const request = buildModelRequest(source, app.settings.AI_CONTEXT_TOKENS);
+  const streamText = createTextStream(app, source.run);
+  try {
+    const response = await callModel(app.model, request, { abortSignal, onText: streamText });
+    streamText.flush();
+    return response;
+  } finally {
+    streamText.cancel();
+  }
+}
+
+/** Alternates between a model call, outside any transaction, and one transaction that applies it. */
+async function runSteps(
+  app: AppContext,
+  claimed: RequestSource,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  let source: RequestSource | null = claimed;
+  while (source) {
+    const response = await requestResponse(app, source, abortSignal);
+    source = await runWithLease(app, claimed.run, async (tx, run) => {
+      const access = await verifyRunAccess(tx, run);
+      const updatedRun = await applyModelResponse(access, run, response);
+      return updatedRun.status === 'running' ? loadRequestSource(access.actor, updatedRun) : null;
+    });
+  }
+}
+
+async function handleInterruption(
+  app: AppContext,
+  claimedRun: RunRow,
+  error: unknown,
+  isAborted: boolean,
+): Promise<void> {
+  if (isAborted) {
+    await runWithLease(app, claimedRun, releaseLease);
+    return;
+  }
+  app.logger.warn({ err: error, runId: claimedRun.id }, 'Run failed');
+  const failure =
+    error instanceof RunFailure
+      ? error
+      : new RunFailure('internal_error', 'The run failed unexpectedly. See the server log.');
+  await runWithLease(app, claimedRun, (tx, run) => failRun(tx, run, failure.code, failure.message));
+}
+
+export async function executeRun(
+  app: AppContext,
+  { portalId, runId }: JobPayload<'execute_run'>,
+): Promise<void> {
+  const controller = new AbortController();
+  // Registered before the claim, so that a cancellation right after it is not missed.
+  app.runControllers.set(controller, runId);
+  try {
+    const claimed = await runInPortal(app, portalId, (tx) => claimRun(tx, runId));
+    if (!claimed) return;
+    const stopLeaseRenewal = startLeaseRenewal(app, claimed.run, controller);
+    await runSteps(app, claimed, controller.signal)
+      .finally(stopLeaseRenewal)
+      .catch((error: unknown) =>
+        handleInterruption(app, claimed.run, error, controller.signal.aborted),
+      );
+  } finally {
+    app.runControllers.delete(controller);
+  }
+}

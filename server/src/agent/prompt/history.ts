@@ -1,0 +1,82 @@
+import { and, desc, eq, isNull, lte } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Actor } from '../../modules/access/actor';
+import { messages } from '../../modules/messages/tables';
+import { classifyRecords, linkActionTarget } from '../../modules/runs/sources';
+import { agentActions, agentRuns, type RunRow } from '../../modules/runs/tables';
+import type { HistoryMessage } from '../../modules/runs/transcript';
+import { describeOutcome, summarizeOutcome } from '../actions/outcome';
+import { resolveNames } from '../names';
+import { RunFailure } from '../run-failure';
+
+const MAX_MESSAGE_COUNT = 200;
+const MAX_OUTCOME_COUNT = 50;
+
+/** The chat's visible messages, oldest first, ending with the one that started `run`. */
+export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMessage[]> {
+  const request = alias(messages, 'request');
+  const requestSeq = actor.db
+    .select({ seq: request.seq })
+    .from(request)
+    .where(eq(request.id, run.messageId));
+  const rows = await actor.db
+    .select({
+      authorId: messages.authorId,
+      text: messages.text,
+      attachmentIds: messages.attachmentIds,
+      id: messages.id,
+    })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.chatId, run.chatId),
+        lte(messages.seq, requestSeq),
+        isNull(messages.deletedAt),
+      ),
+    )
+    .orderBy(desc(messages.seq))
+    .limit(MAX_MESSAGE_COUNT);
+  if (rows[0]?.id !== run.messageId)
+    throw new RunFailure(
+      'access_changed',
+      `Message ${run.messageId} was deleted before the run started.`,
+    );
+
+  const authorIds = rows.map((row) => row.authorId);
+  const hasOtherAuthors = authorIds.some((id) => id !== run.requestedBy && id !== run.agentId);
+  const names = hasOtherAuthors ? await resolveNames(actor, authorIds) : {};
+
+  return rows.reverse().map(({ authorId, text }) => {
+    if (authorId === run.agentId) return { role: 'assistant', text };
+    return { role: 'user', text: hasOtherAuthors ? `${names[authorId]}: ${text}` : text };
+  });
+}
+
+/**
+ * The outcomes of the chat's earlier actions, oldest first. Proposal details belong to their
+ * requester, so in a shared chat they appear only for records that everyone in it can see.
+ */
+export async function loadEarlierOutcomes(actor: Actor, run: RunRow) {
+  const rows = await actor.db
+    .select({ action: agentActions, requestedBy: agentRuns.requestedBy })
+    .from(agentRuns)
+    .innerJoin(agentActions, eq(agentActions.runId, agentRuns.id))
+    .where(eq(agentRuns.chatId, run.chatId))
+    .orderBy(desc(agentRuns.startedAt), desc(agentActions.stepIndex), desc(agentActions.callIndex))
+    .limit(MAX_OUTCOME_COUNT);
+
+  const ownActions = rows
+    .filter((row) => row.requestedBy === run.requestedBy)
+    .map((row) => row.action);
+  const isShared = actor.audienceIds.length > 0;
+  const { visible } = await classifyRecords(
+    actor,
+    isShared ? ownActions.flatMap(linkActionTarget) : [],
+  );
+
+  return rows.reverse().map(({ action }) => {
+    const isDisclosed =
+      ownActions.includes(action) && (!isShared || visible.some(({ id }) => id === action.target));
+    return isDisclosed ? describeOutcome(action, actor.timeZone) : summarizeOutcome(action);
+  });
+}

@@ -1,0 +1,80 @@
+import { LIMITS, type RunStep } from '@deskfolk/contract';
+import { uniq } from 'es-toolkit';
+import { shiftInstant } from '../lib/clock';
+import { createEmitCommand, getMemberRoom } from '../lib/realtime-commands';
+import { notifyUsers } from '../modules/notifications/service';
+import { updateRun } from '../modules/runs/state';
+import type { ActionRow, RunRow } from '../modules/runs/tables';
+import { completeRun, postAnswer } from './answer';
+import type { ModelResponse } from './model/read-response';
+import { formatRefusal, postRefusal } from './refusal';
+import type { RunAccess } from './run-access';
+import { RunFailure } from './run-failure';
+import { processCalls } from './tool-calls';
+
+async function requestApproval(
+  { actor, agent }: RunAccess,
+  run: RunRow,
+  progress: Partial<RunRow>,
+  actions: ActionRow[],
+): Promise<RunRow> {
+  const waitingRun = await updateRun(actor, run, {
+    ...progress,
+    status: 'awaiting_approval',
+    leaseExpiresAt: null,
+    deadlineAt: shiftInstant(actor.now, LIMITS.proposalTtlMs),
+  });
+  actor.commands.push(
+    createEmitCommand([getMemberRoom(actor.portalId, run.requestedBy)], 'action:proposed', {
+      runId: run.id,
+      actions,
+    }),
+  );
+  await notifyUsers(actor, [run.requestedBy], {
+    kind: 'approval',
+    refId: run.chatId,
+    senderId: agent.id,
+    title: agent.name,
+  });
+  return waitingRun;
+}
+
+/** Applies one model response. The returned run is still `running` if the model must continue. */
+export async function applyModelResponse(
+  access: RunAccess,
+  run: RunRow,
+  { text, calls }: ModelResponse,
+): Promise<RunRow> {
+  const { actor } = access;
+  if (calls.length === 0) {
+    await postAnswer(actor, run, text);
+    return completeRun(actor, run, text);
+  }
+  if (run.turns.length >= LIMITS.stepsPerRun) {
+    throw new RunFailure(
+      'step_limit',
+      `The model gave no answer within ${LIMITS.stepsPerRun} steps.`,
+    );
+  }
+
+  const effects = await processCalls(actor, run, calls);
+  const refusedScopes = uniq(effects.refusedScopes);
+  for (const scope of refusedScopes) await postRefusal(access, run, scope);
+  const progress = {
+    turns: [...run.turns, { text, calls: effects.calls }],
+    readRecords: effects.reads.readRecords,
+    steps: [
+      ...effects.reads.steps,
+      ...refusedScopes.map((scope): RunStep => ({ type: 'refusal', scope, at: actor.now })),
+    ],
+  };
+
+  const proposedActions = effects.actions.filter((action) => action.status === 'proposed');
+  if (proposedActions.length > 0) return requestApproval(access, run, progress, proposedActions);
+
+  const updatedRun = await updateRun(actor, run, progress);
+  const isWhollyRefused = effects.refusedScopes.length === effects.calls.length;
+  return isWhollyRefused
+    ? completeRun(actor, updatedRun, refusedScopes.map(formatRefusal).join('\n'))
+    : updatedRun;
+}
