@@ -1,0 +1,57 @@
+import { createModel } from '@deskfolk/server/agent/model/create-model';
+import { startServer } from '@deskfolk/server/app';
+import { systemClock } from '@deskfolk/server/lib/clock';
+import { createLogger } from '@deskfolk/server/lib/logger';
+import { exitWithError } from '@deskfolk/server/production';
+import getPort from 'get-port';
+import { join } from 'node:path';
+import { formatBanner } from './banner';
+import { openDataDirectory } from './data-directory';
+import { startExpo } from './expo';
+import { startGateway } from './gateway';
+import { createDatabaseIfMissing } from './local-database';
+import { parseLocalSettings } from './local-settings';
+import { resolveUrls } from './public-url';
+import { seedEmptyDatabase } from './seed';
+import { waitForStopSignal } from './stop-signal';
+import { terminalMailer } from './terminal-mailer';
+
+const PROJECT_DIRECTORY = join(__dirname, '..');
+
+async function serveUntilSignal(): Promise<void> {
+  const settings = parseLocalSettings(openDataDirectory(join(PROJECT_DIRECTORY, '.data')));
+  const { localUrl, publicUrl } = resolveUrls(settings.HOST, settings.PORT);
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+
+  const server = await startServer({
+    // The gateway takes HOST and PORT. `parseSettings` would refuse an http:// LAN address.
+    settings: { ...settings, HOST: '127.0.0.1', PORT: 0, PUBLIC_URL: publicUrl },
+    mailer: terminalMailer,
+    model: createModel(settings),
+    clock: systemClock,
+    logger: createLogger('warn'),
+  });
+  await seedEmptyDatabase(server.app, Intl.DateTimeFormat().resolvedOptions().timeZone);
+
+  const metroUrl = `http://localhost:${await getPort()}`;
+  const gateway = await startGateway({
+    host: settings.HOST,
+    port: settings.PORT,
+    apiUrl: `http://127.0.0.1:${server.port}`,
+    metroUrl,
+  });
+  const expo = startExpo({
+    projectDirectory: PROJECT_DIRECTORY,
+    metroUrl,
+    publicUrl,
+    gatewayPort: settings.PORT,
+  });
+  void expo.waitUntilReady().then(() => console.log(formatBanner(localUrl, server.app.settings)));
+
+  await Promise.race([waitForStopSignal(), expo.waitForExit()]);
+  gateway.close();
+  await Promise.all([expo.stop(), server.stop()]);
+  process.exit(0);
+}
+
+serveUntilSignal().catch(exitWithError);

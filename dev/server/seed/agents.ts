@@ -1,0 +1,21 @@
+import { createAgent } from '@deskfolk/server/modules/agents/service';
+import type { AcmePortal } from './people';
+
+/** Neither starting agent may record decisions or send messages, so the demo adds one that may. */
+export async function seedAgents({ runAs, timeline }: AcmePortal): Promise<void> {
+  await runAs('mira', timeline.getInstant(-12, '15:20'), (actor) =>
+    createAgent(actor, {
+      name: 'Scribe',
+      description: 'Records decisions and passes on messages',
+      instructions: 'You record decisions in one clear sentence and keep messages short.',
+      scopes: [
+        'people.read',
+        'projects.read',
+        'chats.read',
+        'chats.write',
+        'decisions.read',
+        'decisions.write',
+      ],
+    }),
+  );
+}
