@@ -7,9 +7,10 @@ import getPort from 'get-port';
 import { join } from 'node:path';
 import { formatBanner } from './banner';
 import { openDataDirectory } from './data-directory';
+import { createDemoModel } from './demo-model';
 import { startExpo } from './expo';
 import { startGateway } from './gateway';
-import { createDatabaseIfMissing } from './local-database';
+import { createDatabaseIfMissing, getLocalDatabaseUrl } from './local-database';
 import { parseLocalSettings } from './local-settings';
 import { resolveUrls } from './public-url';
 import { seedEmptyDatabase } from './seed';
@@ -19,7 +20,11 @@ import { terminalMailer } from './terminal-mailer';
 const PROJECT_DIRECTORY = join(__dirname, '..');
 
 async function serveUntilSignal(): Promise<void> {
-  const settings = parseLocalSettings(openDataDirectory(join(PROJECT_DIRECTORY, '.data')));
+  const settings = parseLocalSettings({
+    ...process.env,
+    ...openDataDirectory(join(PROJECT_DIRECTORY, '.data')),
+    DATABASE_URL: getLocalDatabaseUrl(),
+  });
   const { localUrl, publicUrl } = resolveUrls(settings.HOST, settings.PORT);
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
@@ -27,7 +32,7 @@ async function serveUntilSignal(): Promise<void> {
     // The gateway takes HOST and PORT. `parseSettings` would refuse an http:// LAN address.
     settings: { ...settings, HOST: '127.0.0.1', PORT: 0, PUBLIC_URL: publicUrl },
     mailer: terminalMailer,
-    model: createModel(settings),
+    model: createModel(settings) ?? createDemoModel({ wordDelayMs: 20 }),
     clock: systemClock,
     logger: createLogger('warn'),
   });
