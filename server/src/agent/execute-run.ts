@@ -1,6 +1,7 @@
 import type { AppContext } from '../lib/context';
 import { type PortalTransaction, runInPortal } from '../lib/database/transaction';
 import type { JobPayload } from '../lib/job-queue';
+import { enqueueDeferredRuns, hasWorkerQuota } from '../modules/runs/limits';
 import { listActions } from '../modules/runs/queries';
 import { failRun, lockRun, updateRun } from '../modules/runs/state';
 import type { RunRow } from '../modules/runs/tables';
@@ -20,10 +21,10 @@ async function loadRequestSource(actor: AgentActor, run: RunRow): Promise<Reques
   return { run, actions, tools: listOfferedTools(actor), timeZone: actor.timeZone };
 }
 
-/** Null when there is nothing to do: the run has ended, waits for approval or has a live worker. */
+/** Null if the run has ended, awaits approval, has a live worker or exceeds its requester's quota. */
 async function claimRun(tx: PortalTransaction, runId: string): Promise<RequestSource | null> {
   const run = await lockRun(tx, runId);
-  if (!isClaimable(run, tx.now)) return null;
+  if (!isClaimable(run, tx.now) || !(await hasWorkerQuota(tx, run.requestedBy))) return null;
   try {
     const access = await verifyRunAccess(tx, run);
     const promptFields = run.prompt ? {} : await buildRunPrompt(access, run);
@@ -48,7 +49,11 @@ async function requestResponse(
   const request = buildModelRequest(source, app.settings.AI_CONTEXT_TOKENS);
   const streamText = createTextStream(app, source.run);
   try {
-    const response = await callModel(app.model, request, { abortSignal, onText: streamText });
+    const response = await callModel(app.model, request, {
+      abortSignal,
+      apiKey: app.settings.AI_API_KEY,
+      onText: streamText,
+    });
     streamText.flush();
     return response;
   } finally {
@@ -83,7 +88,9 @@ async function handleInterruption(
     await runWithLease(app, claimedRun, releaseLease);
     return;
   }
-  app.logger.warn({ err: error, runId: claimedRun.id }, 'Run failed');
+  // A provider's message can quote the prompt, so only the requester may read it.
+  const logFields = error instanceof RunFailure ? { errorCode: error.code } : { err: error };
+  app.logger.warn({ ...logFields, runId: claimedRun.id }, 'Run failed');
   const failure =
     error instanceof RunFailure
       ? error
@@ -107,6 +114,7 @@ export async function executeRun(
       .catch((error: unknown) =>
         handleInterruption(app, claimed.run, error, controller.signal.aborted),
       );
+    await runInPortal(app, portalId, (tx) => enqueueDeferredRuns(tx, claimed.run.requestedBy));
   } finally {
     app.runControllers.delete(controller);
   }

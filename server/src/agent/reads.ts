@@ -1,8 +1,8 @@
 import { LIMITS, type RecordType } from '@deskfolk/contract';
 import { truncateText } from '../lib/text';
 import type { Actor } from '../modules/access/actor';
-import { deduplicateRecords } from '../modules/runs/sources';
-import type { RunRow } from '../modules/runs/tables';
+import { deduplicateRecords, linkActionTarget } from '../modules/runs/sources';
+import type { ActionRow, RunRow } from '../modules/runs/tables';
 import { hashAudience } from './run-access';
 import type { ReadResult } from './tools/definition';
 
@@ -31,4 +31,16 @@ export function recordRead(
     ],
     readRecords: deduplicateRecords([...reads.readRecords, ...readRecords]),
   };
+}
+
+/** An action's outcome tells the model its target's title, so an existing target counts as read. */
+export function recordTargetRead(actor: Actor, reads: RunReads, action: ActionRow): RunReads {
+  const { before } = action.preview;
+  if (!before) return reads;
+  const targets = linkActionTarget(action).map((link) => ({
+    ...link,
+    projectId: link.type === 'project' ? link.id : (before.projectId ?? null),
+    audienceHash: hashAudience(actor),
+  }));
+  return { ...reads, readRecords: deduplicateRecords([...reads.readRecords, ...targets]) };
 }

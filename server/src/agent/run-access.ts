@@ -37,9 +37,13 @@ export function hashAudience(actor: Actor): string {
 }
 
 async function requireReadRecordsVisible(actor: Actor, run: RunRow): Promise<void> {
-  const { hidden, deleted } = await classifyRecords(actor, run.readRecords);
-  // A deleted record cannot be checked again, so it passes only for the audience it was read for.
   const audienceHash = hashAudience(actor);
+  // The requester may always know their own outcomes, so only a new audience needs a check.
+  const outcomeTargets = (run.prompt?.outcomeTargets ?? []).filter(
+    (target) => actor.audienceIds.length > 0 && target.audienceHash !== audienceHash,
+  );
+  const { hidden, deleted } = await classifyRecords(actor, [...run.readRecords, ...outcomeTargets]);
+  // A deleted record cannot be checked again, so it passes only for the audience it was read for.
   if (hidden.length > 0 || deleted.some((record) => record.audienceHash !== audienceHash)) {
     throw new RunFailure(
       'access_changed',

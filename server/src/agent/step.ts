@@ -1,5 +1,5 @@
 import { LIMITS, type RunStep } from '@deskfolk/contract';
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { shiftInstant } from '../lib/clock';
 import { createEmitCommand, getMemberRoom } from '../lib/realtime-commands';
 import { notifyUsers } from '../modules/notifications/service';
@@ -59,13 +59,17 @@ export async function applyModelResponse(
 
   const effects = await processCalls(actor, run, calls);
   const refusedScopes = uniq(effects.refusedScopes);
-  for (const scope of refusedScopes) await postRefusal(access, run, scope);
+  const newlyRefusedScopes = difference(
+    refusedScopes,
+    run.steps.flatMap((step) => (step.type === 'refusal' ? step.scope : [])),
+  );
+  for (const scope of newlyRefusedScopes) await postRefusal(access, run, scope);
   const progress = {
     turns: [...run.turns, { text, calls: effects.calls }],
     readRecords: effects.reads.readRecords,
     steps: [
       ...effects.reads.steps,
-      ...refusedScopes.map((scope): RunStep => ({ type: 'refusal', scope, at: actor.now })),
+      ...newlyRefusedScopes.map((scope): RunStep => ({ type: 'refusal', scope, at: actor.now })),
     ],
   };
 

@@ -5,7 +5,7 @@ import { hasPermission } from '../modules/access/actor';
 import type { ActionRow, RunRow } from '../modules/runs/tables';
 import type { CallResult, ToolCall, Turn } from '../modules/runs/transcript';
 import { proposeAction } from './actions/propose';
-import { recordRead, type RunReads } from './reads';
+import { recordRead, recordTargetRead, type RunReads } from './reads';
 import { formatRefusal } from './refusal';
 import type { AgentActor } from './run-access';
 import { findTool, MISSING_SCOPE_TOOL_NAME } from './tools';
@@ -61,6 +61,7 @@ async function processCall(
   }
   const action = await proposeAction(actor, run, { tool, payload }, effects.actions);
   effects.actions.push(action);
+  effects.reads = recordTargetRead(actor, effects.reads, action);
   return { actionId: action.id };
 }
 

@@ -7,6 +7,7 @@ import {
 import { runInSavepoint } from '../../lib/database/transaction';
 import { truncateText } from '../../lib/text';
 import type { Actor } from '../../modules/access/actor';
+import { getChatRow } from '../../modules/chats/visibility';
 import { listBusyRanges } from '../../modules/events/availability';
 import { lockWritableProject } from '../../modules/projects/visibility';
 import { collectReferencedIds, resolveNames } from '../names';
@@ -32,13 +33,17 @@ function omitAudience(actor: AgentActor): AgentActor {
   return { ...actor, audienceIds: [] };
 }
 
+/** The outcome can name the project or chat that is written to, so the audience must see it. */
+async function requireVisibleDestination(actor: AgentActor, payload: Payload): Promise<void> {
+  if (typeof payload.projectId === 'string') await lockWritableProject(actor, payload.projectId);
+  if (typeof payload.chatId === 'string') await getChatRow(actor, payload.chatId);
+}
+
 export async function performWrite(
   actor: AgentActor,
   { tool, target, payload }: WriteCall,
 ): Promise<RecordFields | null> {
-  if (actor.audienceIds.length > 0 && typeof payload.projectId === 'string') {
-    await lockWritableProject(actor, payload.projectId);
-  }
+  if (actor.audienceIds.length > 0) await requireVisibleDestination(actor, payload);
   const record = await tool.write(omitAudience(actor), target, payload);
   return record ? recordFieldsSchema.parse(record) : null;
 }

@@ -10,7 +10,7 @@ const RETRY_DELAYS_MS = [250, 1000];
 const MAX_RETRY_AFTER_MS = 20 * SECOND_MS;
 const RETRYABLE_CODES: RunErrorCode[] = ['model_unavailable', 'model_rate_limited', 'model_empty'];
 
-function convertToRunFailure(error: unknown): RunFailure {
+function convertToRunFailure(error: unknown, apiKey: string | undefined): RunFailure {
   if (error instanceof RunFailure) return error;
   const status = (APICallError.isInstance(error) && error.statusCode) || 0;
   // Providers quote part of the key in this error, so its text is dropped.
@@ -20,10 +20,10 @@ function convertToRunFailure(error: unknown): RunFailure {
       `The model endpoint answered ${status}. Check AI_API_KEY.`,
     );
 
-  const message =
-    status >= 400
-      ? `The model endpoint answered ${status}: ${getErrorMessage(error)}`
-      : getErrorMessage(error);
+  const detail = apiKey
+    ? getErrorMessage(error).replaceAll(apiKey, '[AI_API_KEY]')
+    : getErrorMessage(error);
+  const message = status >= 400 ? `The model endpoint answered ${status}: ${detail}` : detail;
   if (status === 429) return new RunFailure('model_rate_limited', message);
   return new RunFailure(
     status >= 400 && status < 500 ? 'model_rejected' : 'model_unavailable',
@@ -40,6 +40,8 @@ function getRetryAfterMs(error: unknown): number {
 
 interface CallOptions {
   abortSignal: AbortSignal;
+  /** Redacted from the provider's error messages. */
+  apiKey?: string;
   /** Receives the whole text so far, and an empty string when an attempt is discarded. */
   onText(text: string): void;
 }
@@ -47,7 +49,7 @@ interface CallOptions {
 export async function callModel(
   model: LanguageModelV3,
   request: ModelRequest,
-  { abortSignal, onText }: CallOptions,
+  { abortSignal, apiKey, onText }: CallOptions,
 ): Promise<ModelResponse> {
   for (let attemptIndex = 0; ; attemptIndex++) {
     try {
@@ -55,7 +57,7 @@ export async function callModel(
       return await readModelResponse(stream, onText);
     } catch (error) {
       abortSignal.throwIfAborted();
-      const failure = convertToRunFailure(error);
+      const failure = convertToRunFailure(error, apiKey);
       const delayMs = RETRY_DELAYS_MS[attemptIndex];
       if (delayMs === undefined || !RETRYABLE_CODES.includes(failure.code)) throw failure;
       onText('');

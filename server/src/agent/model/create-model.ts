@@ -1,6 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import type { LanguageModelV3 } from '@ai-sdk/provider';
-import { extractReasoningMiddleware, wrapLanguageModel } from 'ai';
 import type { Settings } from '../../settings';
 
 /** Null when the operator has named no endpoint. */
@@ -13,8 +12,5 @@ export function createModel(
     baseURL: settings.AI_BASE_URL,
     apiKey: settings.AI_API_KEY,
   });
-  return wrapLanguageModel({
-    model: provider.chatModel(settings.AI_MODEL),
-    middleware: extractReasoningMiddleware({ tagName: 'think' }),
-  });
+  return provider.chatModel(settings.AI_MODEL);
 }

@@ -77,6 +77,8 @@ export async function loadEarlierOutcomes(actor: Actor, run: RunRow) {
   return rows.reverse().map(({ action }) => {
     const isDisclosed =
       ownActions.includes(action) && (!isShared || visible.some(({ id }) => id === action.target));
-    return isDisclosed ? describeOutcome(action, actor.timeZone) : summarizeOutcome(action);
+    return isDisclosed
+      ? { outcome: describeOutcome(action, actor.timeZone), targets: linkActionTarget(action) }
+      : { outcome: summarizeOutcome(action), targets: [] };
   });
 }

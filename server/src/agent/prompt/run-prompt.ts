@@ -1,21 +1,27 @@
 import { AppError } from '../../lib/errors';
-import { truncateText } from '../../lib/text';
 import { type Actor, hasPermission } from '../../modules/access/actor';
 import { getProject } from '../../modules/projects/queries';
 import type { RunRow } from '../../modules/runs/tables';
 import { recordRead } from '../reads';
-import type { RunAccess } from '../run-access';
+import { hashAudience, type RunAccess } from '../run-access';
 import { listOfferedTools } from '../tools';
 import { linkProject, presentProject } from '../tools/projects';
 import { loadEarlierOutcomes, loadHistory } from './history';
 import { buildInstructions } from './instructions';
-import { computePromptByteBudget, measureBytes, takeLastWithin, trimHistory } from './tokens';
+import {
+  computePromptByteBudget,
+  measureBytes,
+  takeLastWithin,
+  trimHistory,
+  truncateWithin,
+} from './tokens';
 
-const MAX_LISTED_MEMBERS = 30;
 // Shares of the budget that the tools and instructions leave. The history gets the remainder.
 const NOTES_SHARE = 0.3;
 const DESCRIPTION_SHARE = 0.05;
 const OUTCOMES_SHARE = 0.2;
+const MEMBER_LIST_SHARE = 0.1;
+const ESTIMATED_BYTES_PER_MEMBER = 50;
 
 async function findVisibleProject(actor: Actor, projectId: string | null) {
   if (!projectId) return null;
@@ -37,16 +43,22 @@ export async function buildRunPrompt(
     computePromptByteBudget(actor.app.settings.AI_CONTEXT_TOKENS) -
     measureBytes(listOfferedTools(actor));
   const freeBytes = Math.max(byteBudget - measureBytes([sections, history.at(-1)]), 0);
+  const maxMemberCount = Math.ceil((freeBytes * MEMBER_LIST_SHARE) / ESTIMATED_BYTES_PER_MEMBER);
   let reads = { steps: run.steps, readRecords: run.readRecords };
 
   const project = await findVisibleProject(actor, run.projectId);
   if (project && hasPermission(actor, 'projects.read')) {
     const excerpt = {
       ...project,
-      description: truncateText(project.description, Math.ceil(freeBytes * DESCRIPTION_SHARE) + 1),
-      contextNotes: truncateText(project.contextNotes, Math.ceil(freeBytes * NOTES_SHARE) + 1),
+      description: truncateWithin(project.description, freeBytes * DESCRIPTION_SHARE),
+      contextNotes: truncateWithin(project.contextNotes, freeBytes * NOTES_SHARE),
+      memberIds: project.memberIds.slice(0, maxMemberCount),
     };
-    sections.push(`This chat's project: ${JSON.stringify(await presentProject(actor, excerpt))}`);
+    const presented = {
+      ...(await presentProject(actor, excerpt)),
+      memberCount: project.memberIds.length,
+    };
+    sections.push(`This chat's project: ${JSON.stringify(presented)}`);
     reads = recordRead(actor, reads, 'project', [linkProject(project)]);
   } else if (project) {
     sections.push(`This chat's project: ${JSON.stringify({ id: project.id })}`);
@@ -54,23 +66,33 @@ export async function buildRunPrompt(
 
   if (chatMembers.length > 1) {
     const members = chatMembers
-      .slice(0, MAX_LISTED_MEMBERS)
+      .slice(0, maxMemberCount)
       .map(({ id, displayName }) => ({ id, name: displayName }));
     sections.push(
       `Your tools return only what all ${chatMembers.length} members of this chat may see. Members: ${JSON.stringify(members)}`,
     );
   }
 
+  const earlierActions = await loadEarlierOutcomes(actor, run);
   const outcomes = takeLastWithin(
-    await loadEarlierOutcomes(actor, run),
+    earlierActions.map(({ outcome }) => outcome),
     freeBytes * OUTCOMES_SHARE,
   );
   if (outcomes.length > 0)
     sections.push(`Earlier actions in this chat, oldest first: ${JSON.stringify(outcomes)}`);
 
+  const outcomeTargets = earlierActions
+    .slice(earlierActions.length - outcomes.length)
+    .flatMap(({ targets }) => targets)
+    .map((target) => ({ ...target, audienceHash: hashAudience(actor) }));
+
   const system = sections.join('\n\n');
   return {
     ...reads,
-    prompt: { system, history: trimHistory(history, byteBudget - measureBytes(system)) },
+    prompt: {
+      system,
+      outcomeTargets,
+      history: trimHistory(history, byteBudget - measureBytes(system)),
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { truncateText } from '../../lib/text';
 import type { HistoryMessage } from '../../modules/runs/transcript';
 
 // A tokenizer-independent estimate. The share reserved for the response absorbs its error.
@@ -10,6 +11,16 @@ export function measureBytes(value: unknown): number {
 
 export function computePromptByteBudget(contextTokens: number): number {
   return contextTokens * PROMPT_SHARE_OF_CONTEXT * BYTES_PER_TOKEN;
+}
+
+/** Shortens `text` to fit `byteBudget`. A character takes from one to six bytes as JSON. */
+export function truncateWithin(text: string, byteBudget: number): string {
+  let excerpt = text;
+  while (excerpt.length > 1 && measureBytes(excerpt) > byteBudget) {
+    const maxLength = Math.floor((excerpt.length * byteBudget) / measureBytes(excerpt));
+    excerpt = truncateText(text, Math.max(maxLength, 1));
+  }
+  return excerpt;
 }
 
 /** The longest suffix of `items` that fits in `byteBudget`. */

@@ -18,7 +18,7 @@ export async function recordActionOutcome(
   const updated = { ...action, ...values };
   await recordActivity(tx, {
     kind,
-    userId: run.requestedBy,
+    userId: updated.reason === 'expired' ? null : run.requestedBy,
     agentId: run.agentId,
     targetId: action.target,
     details: {

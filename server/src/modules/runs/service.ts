@@ -1,56 +1,21 @@
 import {
   type AgentRun,
   type AiSettings,
-  HOUR_MS,
   isRunFinished,
   LIMITS,
   type Message,
 } from '@deskfolk/contract';
-import { and, count, eq, gt, isNull, sql } from 'drizzle-orm';
-import { shiftInstant } from '../../lib/clock';
-import { acquireLock } from '../../lib/database/transaction';
+import { and, eq, isNull } from 'drizzle-orm';
 import { AppError, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
 import { truncateText } from '../../lib/text';
 import { type Actor, requirePermission } from '../access/actor';
 import { requireUsableAgent } from '../agents/service';
 import { messages } from '../messages/tables';
+import { enforceRunLimits } from './limits';
 import { getRun, lockOwnRun } from './queries';
 import { cancelRun, computeRunDeadline, enqueueRun, publishRun } from './state';
 import { agentRuns } from './tables';
-
-async function enforceRunLimits(actor: Actor): Promise<void> {
-  const { AI_CONCURRENT_RUNS, AI_RUNS_PER_HOUR } = actor.app.settings;
-  await acquireLock(actor, `runs:${actor.userId}`);
-  const counts = await actor.db
-    .select({
-      hourlyCount: count(),
-      activeCount: sql<number>`(count(*) filter (where ${agentRuns.status} in ('queued', 'running')))::int`,
-    })
-    .from(agentRuns)
-    .where(
-      and(
-        eq(agentRuns.requestedBy, actor.userId),
-        gt(agentRuns.startedAt, shiftInstant(actor.now, -HOUR_MS)),
-      ),
-    );
-  const { hourlyCount, activeCount } = requireFound(counts, 'The run count');
-
-  if (hourlyCount >= AI_RUNS_PER_HOUR) {
-    throw new AppError(
-      'hourly_run_limit',
-      `The user has reached AI_RUNS_PER_HOUR (${AI_RUNS_PER_HOUR}).`,
-    );
-  }
-  // One user never occupies more than half of the workers.
-  const maxActiveCount = Math.max(1, Math.floor(AI_CONCURRENT_RUNS / 2));
-  if (activeCount >= maxActiveCount) {
-    throw new AppError(
-      'too_many_runs',
-      `The user already has ${maxActiveCount} queued or running runs.`,
-    );
-  }
-}
 
 interface NewRun {
   id: string;
@@ -119,6 +84,10 @@ export async function retryRun(actor: Actor, id: string): Promise<AgentRun> {
     retriedRunId: id,
     agentId: run.agentId,
     projectId: run.projectId,
+    aiSettings: {
+      ...run.aiSettings,
+      confirmActions: run.aiSettings.confirmActions || actor.aiSettings.confirmActions,
+    },
     message: requireFound(requests, `Message ${run.messageId}`),
   });
   return getRun(actor, retryId);

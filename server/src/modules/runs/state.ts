@@ -1,5 +1,5 @@
 import { isRunFinished, LIMITS, RUN_TRANSITIONS, type RunErrorCode } from '@deskfolk/contract';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import { shiftInstant } from '../../lib/clock';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
@@ -79,8 +79,19 @@ export function notifyRunFinished(tx: PortalTransaction, run: RunRow): Promise<v
   });
 }
 
-export function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
-  return deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
+/** The requester's waiting runs in one chat share a notification, which stays until the last ends. */
+export async function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
+  const otherWaitingCount = await tx.db.$count(
+    agentRuns,
+    and(
+      eq(agentRuns.chatId, run.chatId),
+      eq(agentRuns.requestedBy, run.requestedBy),
+      eq(agentRuns.status, 'awaiting_approval'),
+      ne(agentRuns.id, run.id),
+    ),
+  );
+  if (otherWaitingCount === 0)
+    await deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
 }
 
 export async function failRun(

@@ -48,5 +48,9 @@ export async function sweepRuns(app: AppContext): Promise<void> {
         ),
       ),
     );
-  for (const run of dueRuns) await runInPortal(app, run.portalId, (tx) => sweepRun(tx, run.id));
+  for (const run of dueRuns) {
+    await runInPortal(app, run.portalId, (tx) => sweepRun(tx, run.id)).catch((error: unknown) =>
+      app.logger.warn({ err: error, runId: run.id }, 'Run sweep failed'),
+    );
+  }
 }

@@ -10,6 +10,8 @@ export interface HistoryMessage {
 export interface RunPrompt {
   system: string;
   history: HistoryMessage[];
+  /** The records that `system` names in the outcomes of earlier actions. */
+  outcomeTargets: Omit<ReadRecord, 'projectId'>[];
 }
 
 /** A write's outcome is not copied here: it is read from the action when the run continues. */
