@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { waitUntil } from './wait';
 
 export function formatChunk(delta, finishReason = null) {
   return `data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finishReason }] })}\n\n`;
@@ -35,10 +36,31 @@ export function replyWithCalls(...calls) {
   };
 }
 
-export function replyWithStatus(status) {
+/** A null `finishReason` ends the stream without one. */
+export function replyWithDeltas(deltas, finishReason = 'stop') {
+  return (response) => {
+    startEventStream(response);
+    for (const delta of deltas) response.write(formatChunk(delta));
+    response.end(finishReason ? formatChunk({}, finishReason) : '');
+  };
+}
+
+export function replyWithStatus(status, message = `Scripted ${status}`) {
   return (response) => {
     response.writeHead(status, { 'Content-Type': 'application/json' });
-    response.end(JSON.stringify({ error: { message: `Scripted ${status}` } }));
+    response.end(JSON.stringify({ error: { message } }));
+  };
+}
+
+/** A reply that sends nothing until `sendReply` is called. */
+export function createDeferredReply() {
+  let pendingResponse;
+  const waitForRequest = () => waitUntil(() => pendingResponse);
+  return {
+    reply: (response) => void (pendingResponse = response),
+    waitForRequest,
+    sendReply: async (reply) => reply(await waitForRequest()),
+    isConnectionClosed: () => pendingResponse.destroyed,
   };
 }
 
