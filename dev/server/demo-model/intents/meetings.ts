@@ -1,6 +1,6 @@
 import { isWeekend, parseISO } from 'date-fns';
 import { compact, isSubset, partition, upperFirst } from 'es-toolkit';
-import { formatBold, formatDateTime, joinParagraphs } from '../format';
+import { formatBold, formatDateTime, formatEvents, joinParagraphs } from '../format';
 import type { Intent, MatchGroups, Steps } from '../intent';
 import { extractDate, getWeekStart, removeOffset, shiftLocalTime } from '../parsing/dates';
 import { type Person, requirePerson } from '../parsing/people';
@@ -12,8 +12,9 @@ import { proposeWrites } from '../writes';
 const DEFAULT_DURATION_MINUTES = 30;
 // Working hours, and with them `find_free_time`, exclude weekends.
 const WEEKEND_START_TIME = '10:00';
+const AFTERNOON_START_TIME = '13:00';
 const MEETING_NOUN =
-  /\b(?:meeting|check-?in|call|sync|catch-?up|review|lunch|stand-?up|one-to-one|event)/i;
+  /\b(?:meeting|check-?in|call|sync|catch-?up|review|lunch|stand-?up|one-to-one|event)\b/i;
 const DURATION =
   /(?<!\bin )\b(?:for )?(half(?: an)?[- ]hour|(?:an|one|\d+(?:\.\d+)?)[- ]?(?:hours?|min(?:ute)?s?))\b/i;
 const ATTENDEE_LIST = /\bwith (.+?)(?= (?:about|to|for|in|on|at)\b|$)/i;
@@ -44,12 +45,14 @@ function* listSharedEvents(
 }
 
 function* chooseStart(
-  { date, time }: { date?: string; time?: string },
+  { date, time, isAfternoon }: ReturnType<typeof extractDate>,
   query: { attendeeIds: string[]; durationMinutes: number },
 ): Steps<string | undefined> {
   if (date && time) return `${date}T${time}`;
-  if (date && isWeekend(parseISO(date))) return `${date}T${WEEKEND_START_TIME}`;
-  const [firstRange] = (yield* findFreeTime({ ...query, from: date, to: date })).items;
+  const afternoonStart = isAfternoon ? `${date}T${AFTERNOON_START_TIME}` : undefined;
+  if (date && isWeekend(parseISO(date))) return afternoonStart ?? `${date}T${WEEKEND_START_TIME}`;
+  const [firstRange] = (yield* findFreeTime({ ...query, from: afternoonStart ?? date, to: date }))
+    .items;
   return firstRange && removeOffset(firstRange.start);
 }
 
@@ -136,7 +139,21 @@ function* cancelMeetings(request: DemoRequest, { details = '' }: MatchGroups): S
   return joinParagraphs([report, ...notes]);
 }
 
+function* listMeetings(request: DemoRequest): Steps<string> {
+  const { date } = extractDate(request, request.text);
+  const events = yield* searchEvents({
+    attendeeId: request.requester.id,
+    from: date ?? request.localNow,
+    to: date,
+  });
+  return formatEvents(request.texts, events) || 'I found no meetings.';
+}
+
 export const meetingIntents: Intent[] = [
+  {
+    patterns: [/^(?:what|which|list|show)\b(?!.*\b(?:week|month)\b).*\b(?:meetings|calendar)\b/i],
+    handleRequest: listMeetings,
+  },
   {
     patterns: [
       /^cancel (?<details>.+)/i,

@@ -14,26 +14,25 @@ const MAX_QUOTED_LINES = 6;
 function* resolveDestination(
   request: DemoRequest,
   name: string,
-): Steps<{ title: string; recipientId?: string; chatId?: string }> {
+): Steps<{ recipientId?: string; chatId?: string }> {
   const person = yield* findPerson(request, name);
-  if (person) return { title: person.displayName, recipientId: person.id };
+  if (person) return { recipientId: person.id };
   const { items } = yield* searchChats({
     search: name.replace(/^the | (?:chat|team|group)$/gi, ''),
   });
   const chat = items.find(({ kind }) => kind === 'team');
   if (!chat) throw new UnresolvedRequestError(`I found no colleague or chat called "${name}".`);
-  return { title: chat.title, chatId: chat.id };
+  return { chatId: chat.id };
 }
 
 function* sendMessage(request: DemoRequest, { name = '', body = '' }: MatchGroups): Steps<string> {
-  const { title, ...destination } = yield* resolveDestination(request, name);
+  const destination = yield* resolveDestination(request, name);
   const text = /^"(.+)"$/.exec(body)?.[1] ?? upperFirst(body + request.suffix);
   return yield* proposeWrites(request, [
     {
       toolName: 'send_message',
       input: { ...destination, text },
-      verb: 'Sent',
-      detail: `to ${title}`,
+      verb: 'Sent your message to',
     },
   ]);
 }

@@ -77,10 +77,11 @@ function* reassignTask(request: DemoRequest, { task = '', name = '' }: MatchGrou
 
 function* reassignTasks(
   request: DemoRequest,
-  { owner = '', filter = '', name = '' }: MatchGroups,
+  { owner = '', adjectives = '', clause = '', name = '' }: MatchGroups,
 ): Steps<string> {
+  const filter = adjectives + clause;
   // An ignored filter word would widen the change.
-  if (filter.replace(/overdue|unstarted|not started|open|and|[\s,]/gi, ''))
+  if (filter.replace(/overdue|unstarted|not started|open|and|that|have|are|[\s,]/gi, ''))
     return request.texts.help;
   const currentAssignee = yield* requirePerson(request, owner.replace(/['’]s?$/, ''));
   const newAssignee = yield* requirePerson(request, name);
@@ -111,13 +112,14 @@ function* deleteTask(request: DemoRequest, { task = '' }: MatchGroups): Steps<st
 export const taskChangeIntents: Intent[] = [
   {
     patterns: [
-      /^(?:hand|give|move|(?:re)?assign) (?:over )?(?:all (?:of )?)?(?<owner>my|.+?['’]s?) (?<filter>.*)tasks (?:over )?to (?<name>.+)/i,
+      /^(?:hand|give|move|(?:re)?assign) (?:over )?(?:all (?:of )?)?(?<owner>my|.+?['’]s?) (?<adjectives>.*)tasks (?<clause>.*?)(?:over )?to (?<name>.+)/i,
     ],
     handleRequest: reassignTasks,
   },
   {
     patterns: [
       /^(?:mark|set|move) (?<task>.+?) (?:as |to )?(?:done|completed?|finished)$/i,
+      /^(?!what|which|how)(?<task>.+) is (?:done|finished)$/i,
       /^(?:complete|finish|close|tick off|i(?: have)? finished) (?<task>.+)/i,
     ],
     handleRequest: completeTask,

@@ -40,7 +40,7 @@ function* createTask(
   request: DemoRequest,
   { details = '', name, level }: MatchGroups,
 ): Steps<string> {
-  const quotation = extractQuotation(trimConnectors(details));
+  const quotation = extractQuotation(details);
   const priority = extractMatch(quotation.rest, /\b(high|low|normal)[- ]priority\b/i);
   const due = extractDate(request, priority.rest);
   const { project, rest } = yield* extractProject(request, due.rest);

@@ -1,10 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@deskfolk/contract';
 import { shiftInstant } from '@deskfolk/server/lib/clock';
-import { en, es, type ParsedComponents } from 'chrono-node';
+import { en, es, type ParsedComponents, type ParsedResult } from 'chrono-node';
 import { differenceInMinutes, format, parseISO, startOfISOWeek } from 'date-fns';
 import type { DemoRequest } from '../request';
 
 const DATE_PREPOSITION = /\b(?:due(?: date)?(?: by| on)?|by|on|for|before|until)[\s:]*$/i;
+const END_OF_WEEK = /\b(?:the )?end of (?:the |this )?week\b/i;
 const EARLIEST_MORNING_HOUR = 7;
 
 const formatIsoDate = (date: Date) => format(date, 'yyyy-MM-dd');
@@ -34,10 +35,18 @@ function formatTime(components: ParsedComponents): string {
     .join(':');
 }
 
-/** Takes the last date and the last time of day out of `text`, in the requester's local time. */
-export function extractDate({ texts, localNow }: DemoRequest, text: string) {
+/** "The weekend shift" and "a 30 minute demo" name no date, but "by the weekend" does. */
+function isPartOfNounPhrase(text: string, match: ParsedResult): boolean {
+  return /(?<!\b(?:by|on|until|before) |^)\b(?:an?|the) $/i.test(text.slice(0, match.index));
+}
+
+/** Takes the last date and the last time of day out of `originalText`, in local time. */
+export function extractDate({ texts, localNow }: DemoRequest, originalText: string) {
+  const text = originalText.replace(END_OF_WEEK, 'Friday');
   const parser = texts.dateLocale.code === 'es' ? es : en;
-  const matches = parser.parse(text, parseISO(localNow), { forwardDate: true });
+  const matches = parser
+    .parse(text, parseISO(localNow), { forwardDate: true })
+    .filter((match) => !isPartOfNounPhrase(text, match));
   const timeMatch = matches.findLast(({ start }) => start.isCertain('hour'));
   const dateMatch =
     matches.findLast(({ start }) => start.isCertain('day') || start.isCertain('weekday')) ??
@@ -49,6 +58,7 @@ export function extractDate({ texts, localNow }: DemoRequest, text: string) {
   return {
     date: formatIsoDate(dateMatch.date()),
     time: timeMatch && formatTime(timeMatch.start),
+    isAfternoon: /afternoon/i.test(dateMatch.text),
     durationMinutes: timeMatch?.end && differenceInMinutes(timeMatch.end.date(), timeMatch.date()),
     rest: timeMatch ? rest.replace(timeMatch.text, ' ') : rest,
   };

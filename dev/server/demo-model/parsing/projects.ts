@@ -10,6 +10,8 @@ interface Project {
 
 const MIN_KEYWORD_LENGTH = 4;
 const PROJECT_PREPOSITION = /\b(?:in|into|under|for|to|on|of)\b/i;
+const PHRASE_END =
+  /(?=\s*(?:$|[:,.-]|(?:to|for|by|due|and|with|that|assigned|called|named|titled)\b))/;
 const EXPLICIT_PROJECT =
   /\bin (?:the )?project \S|\bin (?:the )?(?!this |the )\S+(?: \S+)? project\b/i;
 
@@ -20,7 +22,7 @@ function listKeywords(text: string): string[] {
 /** Matches "for Spring launch". */
 function buildFullNamePattern({ name }: Project): RegExp {
   return new RegExp(
-    `${PROJECT_PREPOSITION.source} (?:the )?(?:project )?"?${escapeRegExp(name)}"?(?: project)?(?!\\w)`,
+    `${PROJECT_PREPOSITION.source} (?:the )?(?:project )?"?${escapeRegExp(name)}"?(?: project)?${PHRASE_END.source}`,
     'i',
   );
 }
@@ -29,7 +31,7 @@ function buildFullNamePattern({ name }: Project): RegExp {
 function buildKeywordPattern({ name }: Project): RegExp {
   const keywords = [name, ...listKeywords(name)].map(escapeRegExp).join('|');
   return new RegExp(
-    `\\b(?:in|under) (?:the )?(?:project )?(?:${keywords})(?: project)?(?=\\s*(?:$|[:,.]|(?:to|for|by|due|called)\\b))`,
+    `\\b(?:in|under) (?:the )?(?:project )?(?:${keywords})(?: project)?${PHRASE_END.source}`,
     'i',
   );
 }
