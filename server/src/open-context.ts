@@ -27,6 +27,7 @@ export async function openContext(dependencies: Dependencies) {
     dispatchCommands: (commands) => realtime.dispatchCommands(commands),
   };
   const realtime = createRealtime(app);
+  await realtime.listening;
 
   async function closeContext(): Promise<void> {
     await pool.end();

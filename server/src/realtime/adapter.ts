@@ -1,52 +1,55 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
+import { EventEmitter, once } from 'node:events';
+import pg from 'pg';
 import type { Dependencies } from '../lib/context';
 import { createPool } from '../lib/database/connection';
 
 // NOTIFY refuses a payload of exactly 8,000 bytes, which is the adapter's default threshold.
 const PAYLOAD_THRESHOLD_BYTES = 7900;
-// One connection listens. A single other one publishes, which keeps the order.
-const POOL_SIZE = 2;
+// A single connection keeps the messages in order.
+const PUBLISH_POOL_SIZE = 1;
+
+/** `pool.end()` discards queued queries. The queue is FIFO, so a new query waits for them. */
+async function flushPool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) await pool.query('select');
+}
 
 /** `onReconnect` runs after a lost connection is replaced. Commands may have been missed by then. */
 export function createPostgresAdapter({ settings, logger }: Dependencies, onReconnect: () => void) {
-  const pool = createPool(settings.DATABASE_URL, POOL_SIZE, logger);
-  const checkedOutClients = new Set<pg.PoolClient>();
-  let hasLostListener = false;
+  const publishPool = createPool(settings.DATABASE_URL, PUBLISH_POOL_SIZE, logger);
+  const logError = (error: unknown) =>
+    logger.warn({ err: error }, 'Fan-out to other servers failed');
+  const listenerEvents = new EventEmitter();
 
-  const isListener = (client: pg.PoolClient) =>
-    checkedOutClients.has(client) && client.listenerCount('notification') > 0;
-
-  pool.on('release', (_error, client) => checkedOutClients.delete(client));
-  pool.on('acquire', (client) => {
-    checkedOutClients.add(client);
-    if (!hasLostListener) return;
-    // The first query on the adapter's new listening client is its LISTEN.
-    client.once('drain', () => {
-      if (!hasLostListener || !isListener(client)) return;
-      hasLostListener = false;
-      onReconnect();
+  // The adapter never releases a broken listening client, so that client is kept out of the pool.
+  async function connectListener() {
+    const client = new pg.Client(publishPool.options).on('error', logError);
+    await client.connect().catch((error: unknown) => {
+      logError(error);
+      throw error;
     });
-  });
-  pool.on('connect', (client) =>
-    client.on('error', () => {
-      if (!isListener(client)) return;
-      hasLostListener = true;
-      // The adapter never releases a broken listening client, which would leak its pool slot.
-      client.release(true);
-    }),
-  );
+    // The adapter's only query on this client is its LISTEN.
+    client.once('drain', () => listenerEvents.emit('listening'));
+    return Object.assign(client, { release: () => void client.end() });
+  }
+
+  const connections: Pick<pg.Pool, 'connect' | 'query'> = {
+    connect: connectListener,
+    query: publishPool.query.bind(publishPool),
+  };
 
   return {
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(connections as pg.Pool, {
       payloadThreshold: PAYLOAD_THRESHOLD_BYTES,
-      errorHandler: (error) => logger.warn({ err: error }, 'Fan-out to other servers failed'),
+      errorHandler: logError,
+    }),
+    /** Resolves once the commands of other servers reach this one. */
+    listening: once(listenerEvents, 'listening').then(() => {
+      listenerEvents.on('listening', onReconnect);
     }),
     async close(): Promise<void> {
-      const ended = pool.end();
-      for (const client of [...checkedOutClients].filter(isListener))
-        client.removeAllListeners('end').release(true);
-      await ended;
+      await flushPool(publishPool).catch(logError);
+      await publishPool.end();
     },
   };
 }

@@ -58,6 +58,7 @@ export function createRealtime(app: AppContext) {
   acceptConnections(app, io);
 
   return {
+    listening: fanOut.listening,
     attachServer: (httpServer: HttpServer) => io.attach(httpServer),
 
     /** Local sockets do not wait for the database, and other servers get one message per commit. */
