@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
-import { StartupError } from './lib/errors';
+import { parseOperatorInput } from './lib/errors';
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
@@ -37,7 +37,7 @@ const settingsSchema = z
       .refine((value) => new URL(value).pathname === '/', 'must not have a path')
       .transform((value) => new URL(value).origin),
     SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }),
     MAIL_FROM: z.string().includes('@', 'must contain a mail address'),
     FILES_DIR: z
       .string()
@@ -70,10 +70,5 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     name,
     value?.trim() || undefined,
   ]);
-  const result = settingsSchema.safeParse(Object.fromEntries(entries), {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
-  if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
-  throw new StartupError(lines.join('\n'));
+  return parseOperatorInput(settingsSchema, Object.fromEntries(entries));
 }

@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import type { AppContext } from '../lib/context';
 import { runInTransaction } from '../lib/database/transaction';
-import { parseInput } from '../lib/errors';
+import { parseOperatorInput } from '../lib/errors';
 import { findUserId } from '../modules/account/service';
 import { createQrCode } from '../modules/auth/qr-codes';
 import { createPortal, grantAdminRole } from '../modules/portals/provisioning';
@@ -23,8 +23,12 @@ export const USAGE = `Usage: npm run admin -- COMMAND
 
 type Command = (app: AppContext, options: unknown) => Promise<string>;
 
+function parseOptions<Schema extends z.ZodType>(schema: Schema, options: unknown) {
+  return parseOperatorInput(schema, options, '--');
+}
+
 const runCreatePortal: Command = async (app, options) => {
-  const { name, code, admin } = parseInput(
+  const { name, code, admin } = parseOptions(
     portalFieldsSchema.extend({ admin: emailSchema }),
     options,
   );
@@ -33,7 +37,7 @@ const runCreatePortal: Command = async (app, options) => {
 };
 
 const runMakeAdmin: Command = async (app, options) => {
-  const { code, email } = parseInput(
+  const { code, email } = parseOptions(
     z.object({ code: portalCodeSchema, email: emailSchema }),
     options,
   );
@@ -42,7 +46,7 @@ const runMakeAdmin: Command = async (app, options) => {
 };
 
 const runSignInLink: Command = async (app, options) => {
-  const { email } = parseInput(z.object({ email: emailSchema }), options);
+  const { email } = parseOptions(z.object({ email: emailSchema }), options);
   const { url } = await runInTransaction(app, async (tx) =>
     createQrCode(tx, await findUserId(tx, email), null),
   );

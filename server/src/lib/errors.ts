@@ -34,6 +34,22 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new AppError('invalid_input', causes.join('; ').toWellFormed());
 }
 
+/** Throws a `StartupError` with one line per invalid value, which starts with its name. */
+export function parseOperatorInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  namePrefix = '',
+) {
+  const result = schema.safeParse(input, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(
+    (issue) => `${namePrefix}${String(issue.path[0])}: ${issue.message}`,
+  );
+  throw new StartupError(lines.join('\n'));
+}
+
 /** Drizzle's wrapper lists the query's parameters, which must not reach a log. */
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
