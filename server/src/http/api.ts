@@ -6,7 +6,7 @@ import {
   routes,
 } from '@deskfolk/contract';
 import { OpenAPIHono } from '@hono/zod-openapi';
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { bodyLimit } from 'hono/body-limit';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import packageJson from '../../package.json';
@@ -25,7 +25,9 @@ function addOAuthFields(problem: Problem): Problem {
 
 const limitBodySize = bodyLimit({
   maxSize: LIMITS.requestBodyBytes,
-  onError() {
+  onError(http) {
+    // An unread body would stall the next request on the same keep-alive connection.
+    http.req.raw.body?.pipeTo(new WritableStream()).catch(noop);
     throw new AppError(
       'payload_too_large',
       `The request body exceeds ${LIMITS.requestBodyBytes} bytes.`,

@@ -8,6 +8,7 @@ import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import proxyAddress from 'proxy-addr';
 import type { Handlers, HttpContext } from '../../http/handlers';
 import type { AppContext } from '../../lib/context';
+import { AppError } from '../../lib/errors';
 import { logInWithCode, requestLoginCode } from './login-codes';
 import { createQrCode, redeemQrCode } from './qr-codes';
 import { deleteSession, listSessions, refreshSession, revokeToken } from './sessions';
@@ -37,20 +38,27 @@ function getClientIp(app: AppContext, http: HttpContext): string {
   return proxyAddress(http.env.incoming, app.settings.TRUSTED_PROXIES);
 }
 
-function limitSignInRate(app: AppContext, http: HttpContext): Promise<void> {
-  return app.rateLimits.signInRequests.consumePoint(getClientIp(app, http));
+async function guardSignIn(app: AppContext, http: HttpContext): Promise<void> {
+  // SameSite does not stop a form on another site from setting the cookie to its own account.
+  if (http.req.header('sec-fetch-site') === 'cross-site') {
+    throw new AppError(
+      'permission_denied',
+      'Sec-Fetch-Site must not be "cross-site" for a sign-in.',
+    );
+  }
+  await app.rateLimits.signInRequests.consumePoint(getClientIp(app, http));
 }
 
 export const authHandlers: Handlers<typeof authRoutes> = {
   async requestLoginCode(app, { body }, http) {
-    await limitSignInRate(app, http);
+    await guardSignIn(app, http);
     // The key includes the IP address, so that a stranger cannot use up the owner's allowance.
     await app.rateLimits.codeRequests.consumePoint(`${body.email} ${getClientIp(app, http)}`);
     return requestLoginCode(app, body);
   },
 
   async logIn(app, { body }, http) {
-    await limitSignInRate(app, http);
+    await guardSignIn(app, http);
     return deliverTokens(app, http, await logInWithCode(app, body));
   },
 
@@ -69,7 +77,7 @@ export const authHandlers: Handlers<typeof authRoutes> = {
   createQrCode: (account) => createQrCode(account, account.userId, account.sessionId),
 
   async redeemQrCode(app, { body }, http) {
-    await limitSignInRate(app, http);
+    await guardSignIn(app, http);
     return deliverTokens(app, http, await redeemQrCode(app, body.code, body));
   },
 };
