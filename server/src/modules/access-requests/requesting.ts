@@ -1,12 +1,13 @@
 import type { AccessRequest, Page } from '@deskfolk/contract';
 import { and, desc, eq, ne, or } from 'drizzle-orm';
 import { buildSinglePage } from '../../lib/database/pagination';
-import { enterPortal } from '../../lib/database/transaction';
+import { enterPortal, type PortalTransaction } from '../../lib/database/transaction';
 import { AppError, mapUniqueViolation, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
 import { getAccountRoom, invalidateMembers, invalidateRooms } from '../../lib/realtime-commands';
 import type { AccountActor } from '../access/actor';
 import { listOwnMemberships } from '../account/service';
+import { lockOrganization } from '../members/lifecycle';
 import { listAdminIds } from '../members/queries';
 import { deleteNotifications, notifyUsers } from '../notifications/service';
 import { portals } from '../portals/tables';
@@ -21,6 +22,8 @@ async function findJoinablePortalId(account: AccountActor, idOrCode: string): Pr
   if (!portal)
     throw new AppError('portal_not_found', `No portal has the id or code "${idOrCode}".`);
 
+  // The lock waits for an approval in progress, whose membership must be visible below.
+  await lockOrganization({ ...account, portalId: portal.id });
   const membership = (await listOwnMemberships(account)).find(
     ({ portalId }) => portalId === portal.id,
   );
@@ -29,6 +32,13 @@ async function findJoinablePortalId(account: AccountActor, idOrCode: string): Pr
   if (membership)
     throw new AppError('already_member', 'The user is already a member of this portal.');
   return portal.id;
+}
+
+async function dismissRejections(tx: PortalTransaction, userId: string): Promise<void> {
+  await tx.db
+    .update(accessRequests)
+    .set({ isDismissed: true })
+    .where(and(eq(accessRequests.userId, userId), eq(accessRequests.status, 'rejected')));
 }
 
 export async function createAccessRequest(
@@ -50,10 +60,7 @@ export async function createAccessRequest(
           'The user already has a pending request for this portal.',
         ),
       );
-    await tx.db
-      .update(accessRequests)
-      .set({ isDismissed: true })
-      .where(and(eq(accessRequests.userId, userId), eq(accessRequests.status, 'rejected')));
+    await dismissRejections(tx, userId);
 
     const request = await getAccessRequest(tx, id);
     const adminIds = await listAdminIds(tx);
@@ -99,7 +106,23 @@ export async function withdrawAccessRequest(account: AccountActor, id: string): 
 
   await enterPortal(account, request.portalId, async (tx) => {
     await tx.db.delete(accessRequests).where(isThisRequest);
-    await deleteNotifications(tx, id);
-    invalidateMembers(tx, await listAdminIds(tx), ['accessRequests']);
+    await announceClosedRequest(tx, id);
   });
+}
+
+/** Tells the admins that a request no longer awaits them. */
+export async function announceClosedRequest(tx: PortalTransaction, id: string): Promise<void> {
+  await deleteNotifications(tx, id);
+  invalidateMembers(tx, await listAdminIds(tx), ['accessRequests']);
+}
+
+/** Closes the requests of a user who became a member without an admin's decision. */
+export async function settleAccessRequests(tx: PortalTransaction, userId: string): Promise<void> {
+  await dismissRejections(tx, userId);
+  const approved = await tx.db
+    .update(accessRequests)
+    .set({ status: 'approved' })
+    .where(and(eq(accessRequests.userId, userId), eq(accessRequests.status, 'pending')))
+    .returning();
+  for (const { id } of approved) await announceClosedRequest(tx, id);
 }

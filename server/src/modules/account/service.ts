@@ -73,7 +73,7 @@ export async function renameAccount(account: AccountActor, displayName: string):
     getPortalRoom(portalId),
   );
   invalidateRooms(account, [getAccountRoom(account.userId)], ['account']);
-  invalidateRooms(account, portalRooms, ['people', 'members']);
+  invalidateRooms(account, portalRooms, ['people', 'members', 'chats']);
 }
 
 export async function getSettings(account: AccountActor): Promise<UserSettings> {

@@ -40,7 +40,7 @@ export async function addMember(tx: PortalTransaction, userId: string, role: Rol
   announceAccessChange(tx, userId);
 }
 
-/** Serialises the changes whose rules span several rows: the last admin and hierarchy cycles. */
+/** Serialises the changes whose rules span several rows: joining, the last admin and cycles. */
 export function lockOrganization(tx: PortalTransaction): Promise<void> {
   return acquireLock(tx, `organization:${tx.portalId}`);
 }
@@ -79,5 +79,5 @@ export async function eraseMember(tx: PortalTransaction, userId: string): Promis
   await revokePortalAccess(tx, userId);
   await tx.db.delete(notifications).where(eq(notifications.userId, userId));
   await recordActivity(tx, { kind: 'member_deleted', targetId: userId });
-  invalidatePortal(tx, ['people', 'members']);
+  invalidatePortal(tx, ['people', 'members', 'chats']);
 }

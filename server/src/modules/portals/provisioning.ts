@@ -3,11 +3,13 @@ import { eq } from 'drizzle-orm';
 import { enterPortal, type Transaction } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
+import { invalidatePortal } from '../../lib/realtime-commands';
+import { settleAccessRequests } from '../access-requests/requesting';
 import { findOrCreateUser } from '../account/service';
 import { recordActivity } from '../activity/service';
 import { agents } from '../agents/tables';
 import { chats } from '../chats/tables';
-import { addMember, announceAccessChange } from '../members/lifecycle';
+import { addMember, announceAccessChange, lockOrganization } from '../members/lifecycle';
 import { memberships } from '../members/tables';
 import { reportTakenCode } from './service';
 import { portals } from './tables';
@@ -77,6 +79,8 @@ export async function grantAdminRole(
   const userId = await findOrCreateUser(tx, email);
 
   await enterPortal(tx, portal.id, async (portalTx) => {
+    await lockOrganization(portalTx);
+    await settleAccessRequests(portalTx, userId);
     await addMember(portalTx, userId, 'admin');
     await portalTx.db
       .update(memberships)
@@ -88,5 +92,6 @@ export async function grantAdminRole(
       details: { fieldNames: ['role'], role: 'admin' },
     });
     announceAccessChange(portalTx, userId);
+    invalidatePortal(portalTx, ['people', 'members']);
   });
 }
