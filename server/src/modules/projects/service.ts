@@ -4,7 +4,7 @@ import {
   type ProjectCreate,
   type ProjectUpdate,
 } from '@deskfolk/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { difference, isEmptyObject, omit, union } from 'es-toolkit';
 import { isAnyOf } from '../../lib/database/conditions';
 import { AppError, reportRecordInUse, reportTakenId } from '../../lib/errors';
@@ -13,7 +13,10 @@ import { invalidateMembers } from '../../lib/realtime-commands';
 import { advanceVersions } from '../../lib/versioning';
 import type { Actor } from '../access/actor';
 import { recordActivity } from '../activity/service';
+import { decisions } from '../decisions/tables';
 import { requireActiveMembers } from '../members/queries';
+import { notifications } from '../notifications/tables';
+import { tasks } from '../tasks/tables';
 import { getProject, lockProject } from './queries';
 import { projectMembers, projects } from './tables';
 import { requireActiveProject } from './visibility';
@@ -24,6 +27,24 @@ function announceChange(actor: Actor, memberIds: string[]): void {
     [actor.userId, ...memberIds],
     ['projects', 'tasks', 'decisions', 'events', 'results', 'people', 'chats'],
   );
+}
+
+/** These notifications quote records that `userIds` can no longer open. */
+async function deleteProjectNotifications(
+  actor: Actor,
+  projectId: string,
+  userIds: string[],
+): Promise<void> {
+  for (const table of [tasks, decisions]) {
+    const recordIds = actor.db
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.projectId, projectId));
+    await actor.db
+      .delete(notifications)
+      .where(and(isAnyOf(notifications.userId, userIds), inArray(notifications.refId, recordIds)));
+  }
+  invalidateMembers(actor, userIds, ['notifications']);
 }
 
 async function replaceMembers(
@@ -38,14 +59,14 @@ async function replaceMembers(
   await requireActiveMembers(actor, addedIds);
   if (addedIds.length > 0)
     await actor.db.insert(projectMembers).values(addedIds.map((userId) => ({ projectId, userId })));
+  const removedIds = difference(before, after);
+  if (removedIds.length === 0) return;
   await actor.db
     .delete(projectMembers)
     .where(
-      and(
-        eq(projectMembers.projectId, projectId),
-        isAnyOf(projectMembers.userId, difference(before, after)),
-      ),
+      and(eq(projectMembers.projectId, projectId), isAnyOf(projectMembers.userId, removedIds)),
     );
+  await deleteProjectNotifications(actor, projectId, removedIds);
 }
 
 export async function createProject(actor: Actor, input: ProjectCreate): Promise<Project> {

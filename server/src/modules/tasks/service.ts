@@ -61,6 +61,7 @@ export async function updateTask(
   await actor.db.update(tasks).set(values).where(eq(tasks.id, id));
   const task = { ...current, ...values };
 
+  if ('assigneeId' in changes) await deleteNotifications(actor, id);
   if (changes.assigneeId) await notifyAssignee(actor, changes.assigneeId, task);
   invalidateMembers(actor, project.memberIds, ['tasks']);
   return task;
