@@ -12,7 +12,8 @@ export const queryIntegerSchema = z.coerce
 /** A list that is comma-separated in a query string. */
 export function createQueryListSchema<Item extends z.ZodType<string, string>>(item: Item) {
   return z.preprocess(
-    (value: z.input<Item>[] | string) => (typeof value === 'string' ? value.split(',') : value),
+    (value: z.input<Item>[] | string) =>
+      typeof value === 'string' ? value.split(',').filter(Boolean) : value,
     z.array(item).max(LIMITS.maxPageSize),
   );
 }

@@ -20,9 +20,12 @@ EXCEPTION WHEN insufficient_privilege THEN
 END $$;
 --> statement-breakpoint
 -- Removes case and accents for searching and sorting, whatever the database's locale is.
+-- Letters such as ł and ø have no Unicode decomposition, so they are mapped explicitly.
 CREATE FUNCTION fold_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "und-x-icu");
+RETURN replace(replace(replace(translate(
+  lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "und-x-icu"),
+  'łøđðħıς', 'loddhiσ'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe');
 --> statement-breakpoint
 -- Chinese and Japanese have no spaces, so each of their characters is indexed as a word.
 CREATE FUNCTION build_search_vector(value text) RETURNS tsvector
