@@ -62,6 +62,10 @@ export type RouteName = keyof Routes;
 export type RouteRequest<Name extends RouteName> = RequestOf<Routes[Name]>;
 export type RouteResponse<Name extends RouteName> = z.output<Routes[Name]['response']>;
 
+export function getRouteArea(name: RouteName): Area {
+  return AREAS.find((area) => name in routesByArea[area]) as Area;
+}
+
 export function listRouteNames(area: Area): RouteName[] {
   return Object.keys(routesByArea[area]) as RouteName[];
 }

@@ -20,6 +20,9 @@ import { recordLinkSchema } from '../records';
 import type { RouteGroup } from '../route';
 import { aiSettingsSchema } from './account';
 
+/** The text of a refusal is this prefix and the missing scope. */
+export const REFUSAL_PREFIX = 'Outside granted access: ';
+
 const refusalSchema = z.object({
   scope: scopeSchema,
   /** Which of the four limits on a run lacks `scope`. */
