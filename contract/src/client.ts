@@ -42,8 +42,14 @@ export function buildHeaders({ accessToken, portalId, idempotencyKey }: CallOpti
   return headers;
 }
 
+const BODY_MEDIA_TYPES = {
+  json: 'application/json',
+  form: 'application/x-www-form-urlencoded',
+  multipart: 'multipart/form-data',
+};
+
 export function getBodyMediaType(route: RouteDefinition): string {
-  return route.bodyFormat === 'form' ? 'application/x-www-form-urlencoded' : 'application/json';
+  return BODY_MEDIA_TYPES[route.bodyFormat ?? 'json'];
 }
 
 /** Returns `body` if it matches `schema`, and otherwise throws the problem that it holds. */
@@ -73,7 +79,15 @@ export async function runWithTimeout<Result>(operation: (signal: AbortSignal) =>
   }
 }
 
-/** Calls a route and validates its response. Every failure is an `ApiError`. */
+async function readResponseBody(route: RouteDefinition, response: Response): Promise<unknown> {
+  if (response.status === 204) return undefined;
+  return response.ok && route.responseFormat === 'binary' ? response.blob() : response.json();
+}
+
+/**
+ * Calls a route and validates its response. Every failure is an `ApiError`. Multipart routes need
+ * the platform's own uploader instead, which reports progress and has no timeout.
+ */
 export function callRoute<Name extends RouteName>(
   name: Name,
   request: RouteRequest<Name>,
@@ -91,7 +105,7 @@ export function callRoute<Name extends RouteName>(
       body: route.bodyFormat === 'form' ? encodeParameters(parts.body) : JSON.stringify(parts.body),
       signal,
     });
-    const body: unknown = response.status === 204 ? undefined : await response.json();
+    const body = await readResponseBody(route, response);
     if (!response.ok) throw parseApiError(body);
     return parseResponse(route.response, body) as RouteResponse<Name>;
   });

@@ -6,6 +6,7 @@ export const ERROR_STATUSES = {
   end_before_start: 400,
   unknown_person: 400,
   person_not_in_project: 400,
+  invalid_attachment: 400,
   unauthenticated: 401,
   not_a_member: 403,
   membership_suspended: 403,
@@ -30,12 +31,16 @@ export const ERROR_STATUSES = {
   undo_unavailable: 409,
   version_conflict: 409,
   qr_expired: 410,
+  link_expired: 410,
   payload_too_large: 413,
+  file_too_large: 413,
+  not_an_image: 415,
   idempotency_key_reused: 422,
   rate_limited: 429,
   too_many_runs: 429,
   hourly_run_limit: 429,
   internal_error: 500,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

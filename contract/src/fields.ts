@@ -52,3 +52,4 @@ export const baseVersionSchema = z.int32().positive().optional();
 
 export const idParamsSchema = z.object({ id: idSchema });
 export const noContentSchema = z.void();
+export const binarySchema = z.custom<Blob>();

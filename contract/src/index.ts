@@ -8,6 +8,8 @@ export * from './areas/chats';
 export * from './areas/decisions';
 export * from './areas/departments';
 export * from './areas/events';
+export * from './areas/files';
+export * from './areas/integrations';
 export * from './areas/members';
 export * from './areas/messages';
 export * from './areas/notifications';

@@ -10,6 +10,7 @@ export const recordTypeSchema = z.enum([
   'calendar',
   'decision',
   'chat',
+  'file',
 ]);
 export type RecordType = z.infer<typeof recordTypeSchema>;
 

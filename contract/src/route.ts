@@ -16,9 +16,16 @@ export interface RouteDefinition {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** JSON when omitted. `form` marks the OAuth routes. */
-  bodyFormat?: 'form';
+  /**
+   * JSON when omitted. `form` marks the OAuth routes. With `multipart`, `body` describes the
+   * fields beside the `file` part.
+   */
+  bodyFormat?: 'form' | 'multipart';
+  /** The handler waits for an upload, a parser or another server, outside any transaction. */
+  hasSlowIo?: true;
   response: z.ZodType;
+  /** JSON when omitted. */
+  responseFormat?: 'binary';
   /** 200 when omitted. */
   status?: 201 | 202 | 204;
 }
@@ -31,7 +38,8 @@ export function isPortalRoute(route: RouteDefinition): boolean {
 
 /** The server stores the response under the key, so the routes that return secrets are excluded. */
 export function acceptsIdempotencyKey(route: RouteDefinition): boolean {
-  return route.method !== 'get' && !route.path.startsWith('/auth/');
+  const returnsSecrets = route.path.startsWith('/auth/') || route.path.endsWith('/links');
+  return route.method !== 'get' && !returnsSecrets;
 }
 
 type RequestPart = 'params' | 'query' | 'body';

@@ -8,6 +8,8 @@ import { chatRoutes } from './areas/chats';
 import { decisionRoutes } from './areas/decisions';
 import { departmentRoutes } from './areas/departments';
 import { eventRoutes } from './areas/events';
+import { fileRoutes, photoRoutes } from './areas/files';
+import { integrationRoutes } from './areas/integrations';
 import { memberRoutes } from './areas/members';
 import { messageRoutes } from './areas/messages';
 import { notificationRoutes } from './areas/notifications';
@@ -36,6 +38,9 @@ const routesByArea = {
   tasks: taskRoutes,
   decisions: decisionRoutes,
   events: eventRoutes,
+  files: fileRoutes,
+  photos: photoRoutes,
+  integrations: integrationRoutes,
   chats: chatRoutes,
   messages: messageRoutes,
   agents: agentRoutes,

@@ -7,12 +7,14 @@ import { fieldChangesSchema } from '../records';
 
 export const actionPreviewSchema = fieldChangesSchema.extend({
   operation: z.enum(['create', 'update', 'delete']),
-  targetType: z.enum(['project', 'task', 'event', 'decision', 'message']),
+  targetType: z.enum(['project', 'task', 'event', 'decision', 'message', 'file', 'integration']),
   title: z.string(),
   /** Display names of the ids in `before`, `after` and `clashes`. */
   names: z.record(z.string(), z.string()),
   /** The attendees' busy ranges that overlap a proposed event. */
   clashes: z.array(z.object({ userId: z.string(), start: timestampSchema, end: timestampSchema })),
+  /** Everything that an integration call sends, as display strings. Empty for other actions. */
+  arguments: z.array(z.object({ name: z.string(), value: z.string() })).default([]),
   isUndoable: z.boolean(),
 });
 export type ActionPreview = z.infer<typeof actionPreviewSchema>;
@@ -31,7 +33,15 @@ export const agentActionSchema = z.object({
   preview: actionPreviewSchema,
   status: z.enum(['proposed', 'approved', 'rejected', 'executed', 'failed']),
   reason: z
-    .enum(['outside_access', 'stale', 'expired', 'cancelled', 'invalid', 'unknown_outcome'])
+    .enum([
+      'outside_access',
+      'stale',
+      'expired',
+      'cancelled',
+      'invalid',
+      'integration_failed',
+      'unknown_outcome',
+    ])
     .nullable(),
   isAutomatic: z.boolean(),
   isEdited: z.boolean(),

@@ -27,6 +27,9 @@ const activityKindSchema = z.enum([
   'department_created',
   'department_updated',
   'department_deleted',
+  'integration_created',
+  'integration_updated',
+  'integration_deleted',
 ]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 

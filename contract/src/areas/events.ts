@@ -34,11 +34,16 @@ const eventSchema = timeRangeSchema.extend({
   id: z.string(),
   portalId: z.string(),
   title: z.string(),
-  /** Always includes the creator. */
+  /** Includes the creator. Empty for an event of a calendar feed. */
   attendeeIds: z.array(z.string()),
   reminderMinutes: z.int().nullable(),
   projectId: z.string().nullable(),
-  createdBy: z.string(),
+  /** Null for an event of a calendar feed. */
+  createdBy: z.string().nullable(),
+  /** The calendar feed that this read-only event comes from. */
+  integrationId: z.string().nullable(),
+  /** Such an event starts and ends at midnight in the viewer's time zone. `end` is exclusive. */
+  isAllDay: z.boolean(),
   canEdit: z.boolean(),
   canLeave: z.boolean(),
 });
@@ -82,7 +87,7 @@ export const eventRoutes = {
   listEvents: {
     method: 'get',
     path: '/events',
-    summary: 'List events by start time',
+    summary: 'List events by start time, with those of calendar feeds',
     access: 'calendar.read',
     query: eventQuerySchema,
     response: createPageSchema(eventSchema),
