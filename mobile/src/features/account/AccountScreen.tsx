@@ -1,0 +1,69 @@
+import { Group } from '@/components/Group';
+import { QueryView } from '@/components/QueryView';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { formatServerName } from '@/features/sign-in/server-address';
+import { useSession } from '@/lib/session';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from './queries';
+import { confirmAndDeleteAccount, confirmAndSignOut } from './sign-out';
+
+export function DeviceGroup() {
+  const { t } = useTranslation();
+  return (
+    <Group label={t('account.devices')}>
+      <Row
+        icon="qr-code-outline"
+        title={t('account.linkPhone')}
+        hasChevron
+        onPress={() => router.push('/account/link-phone')}
+      />
+      <Row
+        icon="phone-portrait-outline"
+        title={t('account.signedInDevices')}
+        hasChevron
+        onPress={() => router.push('/account/devices')}
+      />
+    </Group>
+  );
+}
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const query = useAccount();
+  const serverUrl = useSession((session) => session.serverUrl);
+  return (
+    <Screen title={t('account.title')} isScrollable>
+      <QueryView query={query}>
+        {(account) => (
+          <Group>
+            <Row
+              icon="person-outline"
+              title={account.displayName}
+              subtitle={t('account.name')}
+              hasChevron
+              onPress={() => router.push('/account/name')}
+            />
+            <Row icon="mail-outline" title={account.email} subtitle={formatServerName(serverUrl)} />
+          </Group>
+        )}
+      </QueryView>
+      <DeviceGroup />
+      <Group>
+        <Row
+          icon="log-out-outline"
+          title={t('account.signOut')}
+          isDestructive
+          onPress={confirmAndSignOut}
+        />
+        <Row
+          icon="trash-outline"
+          title={t('account.delete')}
+          isDestructive
+          onPress={confirmAndDeleteAccount}
+        />
+      </Group>
+    </Screen>
+  );
+}
