@@ -1,0 +1,78 @@
+import { EditorLoader } from '@/components/form/EditorLoader';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { LongTextField } from '@/components/form/TextFields';
+import { useEditorForm } from '@/components/form/use-editor-form';
+import { SupportingText } from '@/components/Text';
+import { EventFormFields, eventFormSchema } from '@/features/calendar/EventFormFields';
+import { DecisionFormFields, decisionFormSchema } from '@/features/decisions/DecisionEditorScreens';
+import { ProjectFormFields } from '@/features/projects/ProjectEditorScreens';
+import { TaskFormFields, taskFormSchema } from '@/features/tasks/TaskFormFields';
+import { selectRecord } from '@/hooks/use-route-query';
+import { sendMutation } from '@/lib/mutation';
+import {
+  type ActionPreview,
+  type AgentAction,
+  projectFieldsSchema,
+  type RecordFields,
+  routes,
+} from '@deskfolk/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useRun } from './queries';
+
+interface ActionForm {
+  schema: z.ZodType<RecordFields, RecordFields>;
+  Fields: ComponentType<{ isNew: boolean }>;
+}
+
+function MessageFields() {
+  const { t } = useTranslation();
+  return <LongTextField name="text" label={t('fields.text')} />;
+}
+
+function ProjectWithNotesFields() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ProjectFormFields />
+      <LongTextField name="contextNotes" label={t('fields.contextNotes')} />
+    </>
+  );
+}
+
+/** A proposal is edited in the same fields as the record that it would write. */
+const ACTION_FORMS: Record<ActionPreview['targetType'], ActionForm> = {
+  task: { schema: taskFormSchema, Fields: TaskFormFields },
+  event: { schema: eventFormSchema, Fields: EventFormFields },
+  decision: { schema: decisionFormSchema, Fields: DecisionFormFields },
+  project: { schema: projectFieldsSchema, Fields: ProjectWithNotesFields },
+  message: { schema: routes.editMessage.body, Fields: MessageFields },
+};
+
+function ActionEditor({ action }: { action: AgentAction }) {
+  const { t } = useTranslation();
+  const { preview } = action;
+  const { schema, Fields } = ACTION_FORMS[preview.targetType];
+  const form = useEditorForm(schema, preview.after ?? {});
+  return (
+    <EditorScreen
+      title={t('cards.editProposal')}
+      form={form}
+      onSave={(_values, payload) =>
+        sendMutation('editAction', { params: { id: action.id }, body: { payload } })
+      }
+    >
+      <Fields isNew={preview.operation === 'create'} />
+      <SupportingText>{t('cards.nothingChanges')}</SupportingText>
+    </EditorScreen>
+  );
+}
+
+export function ActionEditorScreen() {
+  const { id, actionId } = useLocalSearchParams<{ id: string; actionId: string }>();
+  const run = useRun(id);
+  const query = selectRecord({ ...run, data: run.data?.actions }, actionId);
+  return <EditorLoader query={query}>{(action) => <ActionEditor action={action} />}</EditorLoader>;
+}
