@@ -1,0 +1,41 @@
+import { PendingBadge } from '@/components/Badge';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { SIZES } from '@/constants/theme';
+import { useDateFormat } from '@/hooks/use-date-format';
+import type { WithPending } from '@/hooks/use-pending-records';
+import { openRecord } from '@/lib/navigation';
+import { joinDetails } from '@/lib/text';
+import { type CalendarEvent, MINUTE_MS } from '@deskfolk/contract';
+import { useTranslation } from 'react-i18next';
+import { describeDuration } from './reminders';
+
+export function EventRow({
+  event,
+  showsDay,
+}: {
+  event: WithPending<CalendarEvent>;
+  showsDay?: boolean;
+}) {
+  const { t } = useTranslation();
+  const { formatTime, formatDay } = useDateFormat();
+  const minutes = Math.round((Date.parse(event.end) - Date.parse(event.start)) / MINUTE_MS);
+  return (
+    <Row
+      leading={
+        <Text variant="button" minWidth={SIZES.touchTarget}>
+          {formatTime(event.start)}
+        </Text>
+      }
+      title={event.title}
+      subtitle={joinDetails(
+        showsDay && formatDay(event.start),
+        describeDuration(t, minutes),
+        event.attendeeIds.length > 1 &&
+          t('recordCounts.person', { count: event.attendeeIds.length }),
+      )}
+      trailing={event.isPending && <PendingBadge />}
+      onPress={() => openRecord('event', event.id)}
+    />
+  );
+}

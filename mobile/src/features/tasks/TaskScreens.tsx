@@ -1,0 +1,87 @@
+import { EditorLoader } from '@/components/form/EditorLoader';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FieldRow } from '@/components/form/FieldRow';
+import { useEditorForm } from '@/components/form/use-editor-form';
+import { Separated } from '@/components/Group';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useIdParam } from '@/hooks/use-id-param';
+import { useName } from '@/hooks/use-names';
+import { generateId } from '@/lib/ids';
+import { sendMutation } from '@/lib/mutation';
+import { useUserId } from '@/lib/session';
+import type { Task } from '@deskfolk/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { TASK_DEFAULTS, updateTask, useTask } from './queries';
+import { TaskFormFields, taskFormSchema } from './TaskFormFields';
+
+export function NewTaskScreen() {
+  const { t } = useTranslation();
+  const { projectId = '' } = useLocalSearchParams<{ projectId?: string }>();
+  const form = useEditorForm(taskFormSchema, {
+    ...TASK_DEFAULTS,
+    projectId,
+    assigneeId: useUserId(),
+  });
+  return (
+    <EditorScreen
+      title={t('tasks.new')}
+      form={form}
+      onSave={(values) =>
+        sendMutation('createTask', { body: { ...values, id: generateId('task') } })
+      }
+    >
+      <TaskFormFields isNew />
+    </EditorScreen>
+  );
+}
+
+function TaskEditor({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const form = useEditorForm(taskFormSchema, task);
+  return (
+    <EditorScreen
+      title={t('tasks.task')}
+      form={form}
+      onSave={(_values, changes) => updateTask(task, changes)}
+      deletion={{
+        label: t('tasks.delete'),
+        question: t('tasks.deleteTitle'),
+        onDelete: () => sendMutation('deleteTask', { params: { id: task.id } }),
+      }}
+    >
+      <TaskFormFields isNew={false} />
+    </EditorScreen>
+  );
+}
+
+function ReadOnlyTask({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const assigneeName = useName(task.assigneeId);
+  return (
+    <Screen title={t('tasks.task')} isScrollable>
+      <Text variant="topBar">{task.title}</Text>
+      <Separated>
+        <FieldRow label={t('fields.projectId')}>{task.projectName}</FieldRow>
+        {task.assigneeId && <FieldRow label={t('fields.assigneeId')}>{assigneeName}</FieldRow>}
+        {task.dueDate && (
+          <FieldRow label={t('fields.dueDate')}>{formatDate(task.dueDate)}</FieldRow>
+        )}
+        <FieldRow label={t('fields.status')}>{t(`statuses.${task.status}`)}</FieldRow>
+        <FieldRow label={t('fields.priority')}>{t(`priorities.${task.priority}`)}</FieldRow>
+      </Separated>
+      <Text userSelect="text">{task.description}</Text>
+    </Screen>
+  );
+}
+
+export function TaskScreen() {
+  return (
+    <EditorLoader query={useTask(useIdParam())}>
+      {(task) => (task.canEdit ? <TaskEditor task={task} /> : <ReadOnlyTask task={task} />)}
+    </EditorLoader>
+  );
+}
