@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import Constants from 'expo-constants';
+import { startApp } from './src/start';
+
+startApp({ presetServerUrl: Constants.expoConfig?.extra?.serverUrl });

@@ -1,0 +1,1 @@
+export { AgentEditorScreen as default } from '@/features/admin/AgentScreens';

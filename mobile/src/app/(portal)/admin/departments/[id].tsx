@@ -1,0 +1,1 @@
+export { DepartmentEditorScreen as default } from '@/features/admin/DepartmentScreens';

@@ -1,0 +1,1 @@
+export { MemberEditorScreen as default } from '@/features/admin/MemberEditorScreen';

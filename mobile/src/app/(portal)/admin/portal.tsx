@@ -1,0 +1,1 @@
+export { PortalEditorScreen as default } from '@/features/admin/PortalScreens';

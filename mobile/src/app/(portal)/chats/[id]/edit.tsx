@@ -1,0 +1,1 @@
+export { ChatEditorScreen as default } from '@/features/chats/ChatEditorScreens';

@@ -1,0 +1,1 @@
+export { NewDecisionScreen as default } from '@/features/decisions/DecisionEditorScreens';

@@ -1,0 +1,1 @@
+export { NotesEditorScreen as default } from '@/features/projects/ProjectEditorScreens';

@@ -1,0 +1,1 @@
+export { ActionEditorScreen as default } from '@/features/runs/ActionEditorScreen';

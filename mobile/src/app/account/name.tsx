@@ -1,0 +1,1 @@
+export { NameEditorScreen as default } from '@/features/account/NameEditorScreen';

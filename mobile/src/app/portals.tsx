@@ -1,0 +1,1 @@
+export { PortalSelectScreen as default } from '@/features/portals/PortalSelectScreen';

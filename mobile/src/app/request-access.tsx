@@ -1,0 +1,1 @@
+export { RequestAccessScreen as default } from '@/features/portals/RequestAccessScreen';
