@@ -6,7 +6,7 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { joinDetails } from '@/lib/text';
 import type { ActionPreview, AgentAction } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
-import { FieldChangeList } from './FieldChangeList';
+import { FieldChangeList, ValueLine } from './FieldChangeList';
 
 function ClashWarnings({ preview }: { preview: ActionPreview }) {
   const { t } = useTranslation();
@@ -43,6 +43,9 @@ export function ActionSummary({ action }: { action: AgentAction }) {
         getName={(id) => preview.names[id] ?? ''}
         headline={preview.title}
       />
+      {preview.arguments.map(({ name, value }) => (
+        <ValueLine key={name} label={name} before={null} after={value} />
+      ))}
       {isProposed && <ClashWarnings preview={preview} />}
       {isProposed && !preview.isUndoable && (
         <Text variant="label" color="warning">

@@ -28,7 +28,7 @@ interface ProposedActionProps {
 
 function ProposedAction({ action, isSelected, onToggle }: ProposedActionProps) {
   const { t } = useTranslation();
-  const { title, after } = action.preview;
+  const { title, after, targetType } = action.preview;
   return (
     <Inline alignItems="flex-start" gap={0} paddingVertical="md">
       {onToggle && (
@@ -47,7 +47,7 @@ function ProposedAction({ action, isSelected, onToggle }: ProposedActionProps) {
         </Touchable>
       )}
       <ActionSummary action={action} />
-      {after && (
+      {after && targetType !== 'integration' && (
         <Box position="absolute" top={0} right={-SPACE.md}>
           <IconButton
             icon="create-outline"

@@ -69,13 +69,11 @@ export function listFieldLines(
     const isChanged = (name: keyof RecordFields) =>
       name !== 'end' && (name in changes || (name === 'start' && 'end' in changes));
     const none = formatter.t('common.none');
-    return names
-      .filter(isChanged)
-      .map((name) => ({
-        name,
-        before: formatField(formatter, before, name) || none,
-        after: formatField(formatter, after, name) || none,
-      }));
+    return names.filter(isChanged).map((name) => ({
+      name,
+      before: formatField(formatter, before, name) || none,
+      after: formatField(formatter, after, name) || none,
+    }));
   }
   const fields = after ?? before ?? {};
   const isDefault = (name: keyof RecordFields) =>

@@ -1,8 +1,11 @@
 import type { IconName } from '@/constants/icons';
-import { AVATAR_SIZES, type TextVariant, type Tone } from '@/constants/theme';
-import { useName } from '@/hooks/use-names';
+import { AVATAR_SIZES, RADII, type TextVariant, type Tone } from '@/constants/theme';
+import { useDownload } from '@/hooks/use-download';
+import { useName, usePersonNames } from '@/hooks/use-names';
 import { isIdOfKind } from '@deskfolk/contract';
 import { sum } from 'es-toolkit';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Mark } from './Mark';
@@ -10,7 +13,7 @@ import { Text } from './Text';
 
 type AvatarSize = keyof typeof AVATAR_SIZES;
 
-const TONES: Tone[] = ['agent', 'review', 'warning', 'danger', 'success'];
+const TONES: Tone[] = ['warning', 'agent', 'review', 'danger', 'success'];
 const INITIALS_VARIANTS: Record<AvatarSize, TextVariant> = {
   small: 'badge',
   medium: 'strong',
@@ -21,7 +24,10 @@ const MARK_SCALE = 0.56;
 
 function chooseTone(name: string): Tone {
   return (
-    TONES[sum(Array.from(name, (character) => character.charCodeAt(0))) % TONES.length] ?? 'neutral'
+    TONES[
+      sum(Array.from(name, (character, index) => character.charCodeAt(0) * (index + 1))) %
+        TONES.length
+    ] ?? 'neutral'
   );
 }
 
@@ -66,9 +72,29 @@ export function Avatar({
   );
 }
 
+function Photo({ fileId }: { fileId: string }) {
+  const uri = useDownload({ routeName: 'getPhoto', id: fileId }).data;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={fileId}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={[StyleSheet.absoluteFill, { borderRadius: RADII.pill }]}
+    />
+  );
+}
+
 /** The avatar of a user or agent of the current portal. */
-export function MemberAvatar({ id, size }: { id: string; size?: AvatarSize }) {
-  return <Avatar name={useName(id)} size={size} isAgent={isIdOfKind(id, 'agent')} />;
+export function MemberAvatar({ id, size = 'large' }: { id: string; size?: AvatarSize }) {
+  const isAgent = isIdOfKind(id, 'agent');
+  const [person] = usePersonNames(isAgent ? [] : [id]);
+  return (
+    <Box width={AVATAR_SIZES[size]}>
+      <Avatar name={useName(id)} size={size} isAgent={isAgent} />
+      {person?.avatarFileId && <Photo fileId={person.avatarFileId} />}
+    </Box>
+  );
 }
 
 export function IconAvatar({ icon }: { icon: IconName }) {

@@ -18,6 +18,9 @@ interface DockProps {
   onChangeText(text: string): void;
   /** The text is cleared only after this resolves, so a failure loses nothing. */
   onSend(message: { text: string; voice: boolean }): Promise<void>;
+  /** Absent when the user may not attach files. */
+  onAttach?(): void;
+  hasAttachments: boolean;
   /** Shown above the field, such as suggestion chips. */
   children?: ReactNode;
 }
@@ -27,7 +30,15 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing;
 }
 
-export function Dock({ placeholder, text, onChangeText, onSend, children }: DockProps) {
+export function Dock({
+  placeholder,
+  text,
+  onChangeText,
+  onSend,
+  onAttach,
+  hasAttachments,
+  children,
+}: DockProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [hasDictated, setHasDictated] = useState(false);
@@ -36,7 +47,7 @@ export function Dock({ placeholder, text, onChangeText, onSend, children }: Dock
     onChangeText(dictatedText);
   });
   const excessLength = text.trim().length - LIMITS.messageLength;
-  const hasContent = text.trim() !== '';
+  const hasContent = text.trim() !== '' || hasAttachments;
 
   function changeText(newText: string): void {
     dictation.abortDictation();
@@ -80,12 +91,15 @@ export function Dock({ placeholder, text, onChangeText, onSend, children }: Dock
           alignItems="flex-end"
           gap={0}
           padding="xs"
-          paddingLeft="lg"
+          paddingLeft={onAttach ? 'xs' : 'lg'}
           borderRadius="dock"
           borderWidth={SIZES.hairline}
           borderColor="border"
           backgroundColor="fill"
         >
+          {onAttach && (
+            <IconButton icon="add" variant="plain" label={t('chats.attach')} onPress={onAttach} />
+          )}
           <Input
             multiline
             label={placeholder}

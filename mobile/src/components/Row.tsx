@@ -43,7 +43,13 @@ export function Row({
         ) : null}
       </Box>
       {trailing}
-      {isChecked && <Icon name="checkmark-circle" size="large" />}
+      {isChecked !== undefined && (
+        <Icon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size="large"
+          color={isChecked ? 'ink' : 'muted'}
+        />
+      )}
       {hasChevron && <Icon name="chevron-forward" size="small" color="muted" />}
     </Inline>
   );

@@ -22,4 +22,5 @@ export const RECORD_ICONS: Record<RecordType, IconName> = {
   calendar: RESOURCE_ICONS.calendar,
   decision: RESOURCE_ICONS.decisions,
   chat: RESOURCE_ICONS.chats,
+  file: RESOURCE_ICONS.files,
 };

@@ -10,8 +10,11 @@ function buildKeyPrefix({ serverUrl, userId, portalId }: SessionScope): string {
   return `${serverUrl} ${userId} ${portalId ?? ''}`;
 }
 
-export function useDraft(name: string) {
-  const key = `${buildKeyPrefix(useSession())} ${name}`;
+export function useDraftKey(name: string): string {
+  return `${buildKeyPrefix(useSession())} ${name}`;
+}
+
+export function useDraft(key: string) {
   const text = useDrafts((drafts) => drafts.textsByKey[key] ?? '');
   function setText(newText: string): void {
     useDrafts.setState(({ textsByKey }) => ({

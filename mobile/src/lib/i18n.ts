@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
+import type { ErrorCode, TransportErrorCode } from '@deskfolk/contract';
 import { ApiError, type Locale, localeSchema } from '@deskfolk/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
@@ -24,15 +25,13 @@ export function getDeviceLocale(): Locale {
 }
 
 export const i18n = createInstance();
-void i18n
-  .use(initReactI18next)
-  .init({
-    resources,
-    lng: getDeviceLocale(),
-    fallbackLng: 'en',
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: getDeviceLocale(),
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 // The type makes an error code without a message a compile error.
 const ERROR_MESSAGES = en.errors satisfies Record<ErrorCode | TransportErrorCode, string>;

@@ -27,6 +27,7 @@ const RECORD_HREFS: Record<RecordType, (id: string) => Href> = {
   calendar: () => '/calendar',
   decision: (id) => `/decisions/${id}`,
   chat: (id) => `/chats/${id}`,
+  file: (id) => `/files/${id}`,
 };
 
 export function openRecord(type: RecordType, id: string): void {

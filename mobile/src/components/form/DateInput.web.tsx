@@ -29,6 +29,7 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps) {
       style={{
         ...getFontStyle('rowTitle'),
         colorScheme,
+        width: mode === 'date' ? SIZES.dateInput : SIZES.timeInput,
         color: palette.ink,
         background: palette.clear,
         minHeight: SIZES.touchTarget,

@@ -3,6 +3,7 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SupportingText } from '@/components/Text';
+import { RESOURCE_ICONS } from '@/constants/icons';
 import { usePortal } from '@/hooks/use-portal';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -56,6 +57,12 @@ export function AdminScreen() {
           title={t('agents.title')}
           hasChevron
           onPress={() => router.push('/admin/agents')}
+        />
+        <Row
+          icon={RESOURCE_ICONS.integrations}
+          title={t('resources.integrations')}
+          hasChevron
+          onPress={() => router.push('/admin/integrations')}
         />
         <Row
           icon="list-outline"

@@ -24,7 +24,7 @@ export function EventRow({
     <Row
       leading={
         <Text variant="button" minWidth={SIZES.touchTarget}>
-          {formatTime(event.start)}
+          {event.isAllDay ? t('calendar.allDay') : formatTime(event.start)}
         </Text>
       }
       title={event.title}

@@ -5,7 +5,7 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { useEditorForm } from '@/components/form/use-editor-form';
 import { Group, Separated } from '@/components/Group';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { SupportingText, Text } from '@/components/Text';
 import { MemberRow } from '@/features/people/MemberRow';
 import { useActiveProjects } from '@/features/projects/queries';
 import { useDateFormat } from '@/hooks/use-date-format';
@@ -16,6 +16,7 @@ import { sendMutation } from '@/lib/mutation';
 import { goBack } from '@/lib/navigation';
 import { ServicesContext } from '@/lib/services';
 import { useUserId } from '@/lib/session';
+import { joinDetails } from '@/lib/text';
 import { showErrorToast } from '@/lib/toast';
 import {
   type CalendarEvent,
@@ -29,6 +30,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import { uniq } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -111,7 +113,10 @@ function EventEditor({ event }: { event: CalendarEvent }) {
 
 function ReadOnlyEvent({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation();
-  const { formatRange } = useDateFormat();
+  const { formatRange, formatDate } = useDateFormat();
+  const allDayDates = uniq([formatDate(event.start), formatDate(addMinutes(event.end, -1))]).join(
+    ' – ',
+  );
   const project = useActiveProjects().data?.find(({ id }) => id === event.projectId);
 
   async function leaveEvent(): Promise<void> {
@@ -130,7 +135,11 @@ function ReadOnlyEvent({ event }: { event: CalendarEvent }) {
     <Screen title={t('calendar.event')} isScrollable>
       <Text variant="topBar">{event.title}</Text>
       <Separated>
-        <FieldRow label={t('fields.start')}>{formatRange(event.start, event.end)}</FieldRow>
+        <FieldRow label={t('fields.start')}>
+          {event.isAllDay
+            ? joinDetails(allDayDates, t('calendar.allDay'))
+            : formatRange(event.start, event.end)}
+        </FieldRow>
         {project && <FieldRow label={t('fields.projectId')}>{project.name}</FieldRow>}
         {event.reminderMinutes !== null && (
           <FieldRow label={t('fields.reminderMinutes')}>
@@ -138,6 +147,7 @@ function ReadOnlyEvent({ event }: { event: CalendarEvent }) {
           </FieldRow>
         )}
       </Separated>
+      {event.integrationId && <SupportingText>{t('calendar.fromFeed')}</SupportingText>}
       <Group label={t('calendar.attendees')}>
         {event.attendeeIds.map((id) => (
           <MemberRow

@@ -7,12 +7,13 @@ import { useNow } from '@/hooks/use-now';
 import { openRecord } from '@/lib/navigation';
 import type { CalendarEvent } from '@deskfolk/contract';
 import { isSameDay } from 'date-fns/isSameDay';
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
-import { type EventBlock, layOutDay } from './day-layout';
+import { type EventBlock, filterEventsOnDay, layOutDay } from './day-layout';
 
 const HOURS = range(24);
+const MINUTES_PER_TEXT_LINE = 15;
 const FIRST_VISIBLE_HOUR = 7.75;
 const POINTS_PER_MINUTE = SIZES.hourHeight / 60;
 
@@ -44,7 +45,13 @@ function EventBlockView({ block, isNarrow }: { block: EventBlock; isNarrow: bool
         borderColor="reviewBorder"
         backgroundColor="reviewTint"
       >
-        <Text variant={isNarrow ? 'caption' : 'strong'} color="review">
+        <Text
+          variant={isNarrow ? 'caption' : 'strong'}
+          color="review"
+          numberOfLines={
+            Math.floor((endMinute - startMinute) / MINUTES_PER_TEXT_LINE) - (isNarrow ? 0 : 1)
+          }
+        >
           {event.title}
         </Text>
         {!isNarrow && (
@@ -74,8 +81,42 @@ function NowLine({ day }: { day: Date }) {
   );
 }
 
-/** The hours of one day, or of a week side by side. */
-export function TimeGrid({ days, events }: { days: Date[]; events: CalendarEvent[] }) {
+interface TimeGridProps {
+  days: Date[];
+  events: CalendarEvent[];
+}
+
+function AllDayStrip({ days, events }: TimeGridProps) {
+  return (
+    <Inline gap={0} alignItems="flex-start" paddingLeft={SIZES.hourGutter} paddingRight="xs">
+      {days.map((day) => (
+        <Box key={day.getTime()} flex={1}>
+          {filterEventsOnDay(events, day).map((event) => (
+            <Touchable
+              key={event.id}
+              onPress={() => openRecord('event', event.id)}
+              style={{ minWidth: 0, padding: SIZES.hairline }}
+            >
+              <Box
+                flexGrow={1}
+                justifyContent="center"
+                padding="xxs"
+                borderRadius="tail"
+                backgroundColor="fill"
+              >
+                <Text variant="caption" textAlign="center" numberOfLines={2}>
+                  {event.title}
+                </Text>
+              </Box>
+            </Touchable>
+          ))}
+        </Box>
+      ))}
+    </Inline>
+  );
+}
+
+function HourGrid({ days, events }: TimeGridProps) {
   const { formatHour } = useDateFormat();
   const scrollView = useRef<ScrollView>(null);
   useEffect(
@@ -118,5 +159,16 @@ export function TimeGrid({ days, events }: { days: Date[]; events: CalendarEvent
         ))}
       </Box>
     </ScrollView>
+  );
+}
+
+/** One day, or the days of a week side by side. */
+export function TimeGrid({ days, events }: TimeGridProps) {
+  const [allDayEvents, timedEvents] = partition(events, (event) => event.isAllDay);
+  return (
+    <>
+      <AllDayStrip days={days} events={allDayEvents} />
+      <HourGrid days={days} events={timedEvents} />
+    </>
   );
 }

@@ -30,6 +30,8 @@ const PENDING_RULES: PendingRules<CalendarEvent> = {
     reminderMinutes: null,
     projectId: null,
     createdBy: scope.userId,
+    integrationId: null,
+    isAllDay: false,
     canEdit: true,
     canLeave: false,
   }),

@@ -42,13 +42,16 @@ function GroupActions({ chat }: { chat: Chat }) {
 
   return (
     <ActionBar>
-      <Button
-        isFlexible
-        variant="danger"
-        icon="exit-outline"
-        label={t('common.leave')}
-        onPress={leaveChat}
-      />
+      {/* Only an admin who is in General can add people back to it. */}
+      {!(chat.isGeneral && chat.canEdit) && (
+        <Button
+          isFlexible
+          variant="danger"
+          icon="exit-outline"
+          label={t('common.leave')}
+          onPress={leaveChat}
+        />
+      )}
       {chat.canEdit && (
         <Button
           isFlexible

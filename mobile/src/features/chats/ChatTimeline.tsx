@@ -65,7 +65,7 @@ export function ChatTimeline({ items, onLoadOlder }: ChatTimelineProps) {
   }, [queuedKey]);
 
   return (
-    <Box flex={1} onLayout={followEnd}>
+    <Box flex={1} paddingBottom="xs" onLayout={followEnd}>
       <FlashList
         ref={list}
         data={items}

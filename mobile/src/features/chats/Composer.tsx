@@ -1,26 +1,24 @@
-import { Dock } from '@/components/Dock';
 import { SupportingText } from '@/components/Text';
 import { useAgents, useUsableAgents } from '@/features/agents/queries';
 import { SuggestionChips } from '@/features/agents/SuggestionChips';
 import { useHasPermission } from '@/hooks/use-portal';
-import { useDraft } from '@/lib/drafts';
 import { type Chat, hasMention } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
-import { MentionChips } from './MentionChips';
+import { MessageDock } from './MessageDock';
+import type { ComposedMessage } from './queries';
 import { requireConnectionForAgent, sendMessage } from './queries';
 
 export function Composer({ chat, isEmpty }: { chat: Chat; isEmpty: boolean }) {
   const { t } = useTranslation();
-  const [text, setText] = useDraft(chat.id);
   const canWrite = useHasPermission('chats.write');
   const agents = useUsableAgents();
   const chatAgent = agents.find((agent) => agent.id === chat.agentId);
   const hasAgentsLoaded = useAgents().data !== undefined;
 
-  async function sendToChat(message: { text: string; voice?: boolean }): Promise<void> {
+  async function sendToChat(message: ComposedMessage): Promise<void> {
     if (chat.agentId || agents.some((agent) => hasMention(message.text, agent.name)))
       requireConnectionForAgent();
-    await sendMessage({ ...message, chatId: chat.id });
+    await sendMessage(chat.id, message);
   }
 
   if (!canWrite || (chat.agentId && hasAgentsLoaded && !chatAgent)) {
@@ -31,10 +29,10 @@ export function Composer({ chat, isEmpty }: { chat: Chat; isEmpty: boolean }) {
     );
   }
   return (
-    <Dock
+    <MessageDock
+      draftName={chat.id}
       placeholder={t('chats.placeholder', { name: chat.title })}
-      text={text}
-      onChangeText={setText}
+      mentionChatId={chat.kind === 'team' ? chat.id : undefined}
       onSend={sendToChat}
     >
       {chatAgent && isEmpty && (
@@ -43,7 +41,6 @@ export function Composer({ chat, isEmpty }: { chat: Chat; isEmpty: boolean }) {
           onSelect={(suggestion) => sendToChat({ text: suggestion })}
         />
       )}
-      {chat.kind === 'team' && <MentionChips chatId={chat.id} text={text} onChangeText={setText} />}
-    </Dock>
+    </MessageDock>
   );
 }

@@ -3,6 +3,7 @@ import { PendingBadge } from '@/components/Badge';
 import { Box, Inline } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
 import { MenuSheet } from '@/components/Menu';
 import { SupportingText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -14,14 +15,14 @@ import { copyText } from '@/lib/clipboard';
 import { requestConfirmation } from '@/lib/confirmation';
 import { describeErrorCode } from '@/lib/i18n';
 import { sendMutation } from '@/lib/mutation';
-import { retryOutboxItem } from '@/lib/outbox/sender';
-import { deleteOutboxItem } from '@/lib/outbox/store';
+import { discardOutboxItem, retryOutboxItem } from '@/lib/outbox/sender';
 import { useUserId } from '@/lib/session';
 import { joinDetails } from '@/lib/text';
 import type { Message } from '@deskfolk/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueuedAttachment, SentAttachment } from './Attachments';
 import type { QueuedMessageItem } from './queries';
 
 function Bubble({ text, isOwn }: { text: string; isOwn: boolean }) {
@@ -61,7 +62,11 @@ function MessageMenu({ message, onClose }: { message: Message; onClose(): void }
       title={formatDateTime(message.createdAt)}
       onClose={onClose}
       items={[
-        { icon: 'copy-outline', title: t('common.copy'), onPress: () => copyText(message.text) },
+        message.text !== '' && {
+          icon: 'copy-outline',
+          title: t('common.copy'),
+          onPress: () => copyText(message.text),
+        },
         canChange && {
           icon: 'create-outline',
           title: t('common.edit'),
@@ -122,9 +127,23 @@ export function MessageRow({ message, showsAuthor }: { message: Message; showsAu
           <SupportingText padding="xs">{t('chats.messageDeleted')}</SupportingText>
         ) : (
           <>
-            <Touchable onPress={openMenu} onLongPress={openMenu} style={{ maxWidth: '100%' }}>
-              <Bubble text={message.text} isOwn={isOwn} />
-            </Touchable>
+            {message.attachmentIds.map((id) => (
+              <SentAttachment key={id} fileId={id} />
+            ))}
+            {message.text ? (
+              <Touchable onPress={openMenu} onLongPress={openMenu} style={{ maxWidth: '100%' }}>
+                <Bubble text={message.text} isOwn={isOwn} />
+              </Touchable>
+            ) : (
+              isOwn && (
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  variant="muted"
+                  label={t('common.moreActions')}
+                  onPress={openMenu}
+                />
+              )
+            )}
             {note !== '' && (
               <Text variant="caption" color="muted" paddingHorizontal="xs">
                 {note}
@@ -144,8 +163,11 @@ export function QueuedMessageRow({ item }: { item: QueuedMessageItem }) {
   const { t } = useTranslation();
   return (
     <Box alignItems="flex-end" gap="xs" paddingVertical="xs" paddingLeft={SIZES.labelColumn}>
+      {item.attachments.map((attachment) => (
+        <QueuedAttachment key={attachment.id} attachment={attachment} />
+      ))}
       <Box maxWidth="100%">
-        <Bubble text={item.request.text} isOwn />
+        {item.request.text !== '' && <Bubble text={item.request.text} isOwn />}
       </Box>
       {item.errorCode ? (
         <>
@@ -155,13 +177,23 @@ export function QueuedMessageRow({ item }: { item: QueuedMessageItem }) {
               isSmall
               variant="secondary"
               label={t('common.delete')}
-              onPress={() => deleteOutboxItem(item)}
+              onPress={() => discardOutboxItem(item)}
             />
             <Button isSmall label={t('common.retry')} onPress={() => retryOutboxItem(item)} />
           </Inline>
         </>
       ) : (
-        <PendingBadge />
+        <Inline>
+          {item.attachments.length > 0 && (
+            <Button
+              variant="link"
+              isSmall
+              label={t('common.cancel')}
+              onPress={() => discardOutboxItem(item)}
+            />
+          )}
+          <PendingBadge />
+        </Inline>
       )}
     </Box>
   );

@@ -1,5 +1,7 @@
 import { useAction } from '@/hooks/use-action';
 import { type ListState, presentQuery, useRouteQuery } from '@/hooks/use-route-query';
+import { saveLocalFile } from '@/lib/files/local-files';
+import type { PickedFile } from '@/lib/files/picking';
 import type { OutboxItem, QueuedMessage } from '@/lib/outbox/items';
 import { enqueueOperation } from '@/lib/outbox/sender';
 import { useOutboxItems } from '@/lib/outbox/store';
@@ -8,6 +10,7 @@ import { useSession } from '@/lib/session';
 import { isOffline } from '@/lib/socket';
 import { ApiError, type Message } from '@deskfolk/contract';
 import { useQuery } from '@tanstack/react-query';
+import { omit } from 'es-toolkit';
 
 export function useChat(id: string) {
   return useRouteQuery('getChat', { params: { id } });
@@ -36,8 +39,23 @@ export function useQueuedMessages(chatId: string): QueuedMessageItem[] {
     .filter((item) => item.request.chatId === chatId);
 }
 
-export function sendMessage(request: QueuedMessage['request']): Promise<void> {
-  return enqueueOperation({ name: 'message:send', request });
+export interface ComposedMessage {
+  text: string;
+  voice?: boolean;
+  files?: PickedFile[];
+}
+
+/** Resolves once the message and its files are stored on the device. */
+export async function sendMessage(
+  chatId: string,
+  { files = [], ...content }: ComposedMessage,
+): Promise<void> {
+  for (const file of files) await saveLocalFile('outbox', file.id, file.uri);
+  await enqueueOperation({
+    name: 'message:send',
+    request: { ...content, chatId },
+    attachments: files.map((file) => omit(file, ['uri'])),
+  });
 }
 
 /** A request to an agent is not queued offline: hours later it could act on outdated intent. */

@@ -9,8 +9,8 @@ import { Eyebrow, Text } from '@/components/Text';
 import { copyText } from '@/lib/clipboard';
 import { describeErrorCode } from '@/lib/i18n';
 import { type OutboxItem, readRecordRequest } from '@/lib/outbox/items';
-import { retryOutboxItem } from '@/lib/outbox/sender';
-import { deleteOutboxItem, useOutboxItems } from '@/lib/outbox/store';
+import { discardOutboxItem, retryOutboxItem } from '@/lib/outbox/sender';
+import { useOutboxItems } from '@/lib/outbox/store';
 import { recordFieldsSchema } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -56,7 +56,7 @@ function OutboxCard({ item }: { item: OutboxItem }) {
           isSmall
           variant="danger"
           label={t('common.delete')}
-          onPress={() => deleteOutboxItem(item)}
+          onPress={() => discardOutboxItem(item)}
         />
       </Inline>
     </Card>

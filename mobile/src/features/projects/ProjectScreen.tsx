@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProjectTabProps } from './ProjectTabLayout';
 import {
   ProjectDecisionsTab,
+  ProjectFilesTab,
   ProjectMembersTab,
   ProjectNotesTab,
   ProjectResultsTab,
@@ -23,6 +24,7 @@ import { updateProject, useProject } from './queries';
 
 const TABS = [
   { name: 'tasks', permission: 'tasks.read', Content: ProjectTasksTab },
+  { name: 'files', permission: 'files.read', Content: ProjectFilesTab },
   { name: 'decisions', permission: 'decisions.read', Content: ProjectDecisionsTab },
   { name: 'notes', permission: 'projects.read', Content: ProjectNotesTab },
   { name: 'members', permission: 'projects.read', Content: ProjectMembersTab },

@@ -5,6 +5,7 @@ import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
 import { DecisionList, useNewDecisionAction } from '@/features/decisions/DecisionList';
+import { FileList, useUploadAction } from '@/features/files/FileList';
 import { MemberRow } from '@/features/people/MemberRow';
 import { PeoplePicker } from '@/features/people/PeoplePicker';
 import { ResultRow } from '@/features/results/ResultScreen';
@@ -17,6 +18,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ProjectTabLayout, type ProjectTabProps } from './ProjectTabLayout';
 import { updateProject } from './queries';
+
+export function ProjectFilesTab({ project }: ProjectTabProps) {
+  const { uploadAction, uploadSheet } = useUploadAction(project.id);
+  return (
+    <ProjectTabLayout project={project} action={uploadAction}>
+      <FileList projectId={project.id} />
+      {uploadSheet}
+    </ProjectTabLayout>
+  );
+}
 
 export function ProjectDecisionsTab({ project }: ProjectTabProps) {
   return (

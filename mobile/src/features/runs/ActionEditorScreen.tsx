@@ -1,17 +1,24 @@
 import { EditorLoader } from '@/components/form/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
-import { LongTextField } from '@/components/form/TextFields';
+import { LongTextField, TitleField } from '@/components/form/TextFields';
 import { useEditorForm } from '@/components/form/use-editor-form';
+import { Separated } from '@/components/Group';
 import { SupportingText } from '@/components/Text';
 import { EventFormFields, eventFormSchema } from '@/features/calendar/EventFormFields';
 import { DecisionFormFields, decisionFormSchema } from '@/features/decisions/DecisionEditorScreens';
 import { ProjectFormFields } from '@/features/projects/ProjectEditorScreens';
+import { ProjectField } from '@/features/projects/ProjectField';
+import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { TaskFormFields, taskFormSchema } from '@/features/tasks/TaskFormFields';
 import { selectRecord } from '@/hooks/use-route-query';
 import { sendMutation } from '@/lib/mutation';
 import {
   type ActionPreview,
   type AgentAction,
+  createTextSchema,
+  fileNameSchema,
+  idSchema,
+  LIMITS,
   projectFieldsSchema,
   type RecordFields,
   routes,
@@ -32,6 +39,23 @@ function MessageFields() {
   return <LongTextField name="text" label={t('fields.text')} />;
 }
 
+function DocumentFields() {
+  const { t } = useTranslation();
+  return (
+    <Separated>
+      <TitleField name="name" label={t('fields.name')} />
+      <ProjectField />
+      <MessageFields />
+    </Separated>
+  );
+}
+
+const documentFormSchema = z.object({
+  name: fileNameSchema,
+  projectId: idSchema,
+  text: createTextSchema(LIMITS.documentLength).min(1),
+});
+
 function ProjectWithNotesFields() {
   const { t } = useTranslation();
   return (
@@ -43,7 +67,10 @@ function ProjectWithNotesFields() {
 }
 
 /** A proposal is edited in the same fields as the record that it would write. */
-const ACTION_FORMS: Record<ActionPreview['targetType'], ActionForm> = {
+const ACTION_FORMS: Record<ActionPreview['targetType'], ActionForm | null> = {
+  // The arguments of an outside tool are approved as they are, or rejected.
+  integration: null,
+  file: { schema: documentFormSchema, Fields: DocumentFields },
   task: { schema: taskFormSchema, Fields: TaskFormFields },
   event: { schema: eventFormSchema, Fields: EventFormFields },
   decision: { schema: decisionFormSchema, Fields: DecisionFormFields },
@@ -51,10 +78,9 @@ const ACTION_FORMS: Record<ActionPreview['targetType'], ActionForm> = {
   message: { schema: routes.editMessage.body, Fields: MessageFields },
 };
 
-function ActionEditor({ action }: { action: AgentAction }) {
+function ActionEditor({ action, schema, Fields }: ActionForm & { action: AgentAction }) {
   const { t } = useTranslation();
   const { preview } = action;
-  const { schema, Fields } = ACTION_FORMS[preview.targetType];
   const form = useEditorForm(schema, preview.after ?? {});
   return (
     <EditorScreen
@@ -74,5 +100,12 @@ export function ActionEditorScreen() {
   const { id, actionId } = useLocalSearchParams<{ id: string; actionId: string }>();
   const run = useRun(id);
   const query = selectRecord({ ...run, data: run.data?.actions }, actionId);
-  return <EditorLoader query={query}>{(action) => <ActionEditor action={action} />}</EditorLoader>;
+  return (
+    <EditorLoader query={query}>
+      {(action) => {
+        const actionForm = ACTION_FORMS[action.preview.targetType];
+        return actionForm ? <ActionEditor action={action} {...actionForm} /> : <NotFoundScreen />;
+      }}
+    </EditorLoader>
+  );
 }

@@ -23,6 +23,7 @@ export const OUTCOME_TONES: Record<ActionOutcome, Tone> = {
   outside_access: 'warning',
   unknown_outcome: 'warning',
   invalid: 'danger',
+  integration_failed: 'danger',
 };
 
 export function describeOperation(

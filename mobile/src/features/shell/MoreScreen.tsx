@@ -30,7 +30,7 @@ export function MoreScreen() {
         )}
       </Group>
       <Group label={t('more.work')}>
-        {(['decisions', 'people'] as const)
+        {(['files', 'decisions', 'people', 'integrations'] as const)
           .filter((section) => permissions.includes(`${section}.read`))
           .map((section) => (
             <Row

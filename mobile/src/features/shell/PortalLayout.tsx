@@ -28,6 +28,9 @@ const SCREEN_NAMES_BY_PERMISSION: [Permission, string[]][] = [
   ['calendar.read', ['events/[id]']],
   ['calendar.write', ['events/new']],
   ['people.read', ['people/index', 'people/[id]']],
+  ['files.read', ['files/index', 'files/[id]/index']],
+  ['files.write', ['files/[id]/rename']],
+  ['integrations.read', ['integrations/index', 'integrations/[id]']],
   ['admin', ['admin']],
 ];
 

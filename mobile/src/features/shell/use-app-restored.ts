@@ -4,8 +4,9 @@ import { loadOutbox } from '@/lib/outbox/store';
 import { usePreferences } from '@/lib/preferences';
 import { restoreCache } from '@/lib/query/persistence';
 import { ServicesContext } from '@/lib/services';
-import { useSession } from '@/lib/session';
+import { getSessionScope, selectPortal, useSession } from '@/lib/session';
 import { showErrorToast } from '@/lib/toast';
+import { idSchema } from '@deskfolk/contract';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -13,6 +14,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { getLinkingURL, parse as parseUrl } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useContext, useEffect, useState } from 'react';
 
@@ -24,6 +26,13 @@ const FONTS = {
   Inter_800ExtraBold,
   ...Ionicons.font,
 };
+
+/** A link in a mail names the portal of its record. */
+function selectLinkedPortal(): void {
+  const url = getLinkingURL();
+  const { data: portalId } = idSchema.safeParse(url && parseUrl(url).queryParams?.portal);
+  if (portalId && getSessionScope().userId) selectPortal(portalId);
+}
 
 async function restoreStoredState(presetServerUrl = ''): Promise<void> {
   const results = await Promise.allSettled([
@@ -38,6 +47,7 @@ async function restoreStoredState(presetServerUrl = ''): Promise<void> {
   useSession.setState(({ serverUrl }) => ({
     serverUrl: FIXED_SERVER_URL ?? (serverUrl || presetServerUrl),
   }));
+  selectLinkedPortal();
 }
 
 /** True once the fonts and all stored state have loaded. The splash screen shows until then. */

@@ -23,9 +23,17 @@ export type QueuedWrite = {
   [Name in QueuedRouteName]: { name: Name; request: RouteRequest<Name> };
 }[QueuedRouteName];
 
+/** Its bytes are in the `outbox` file store, under its id. */
+export interface Attachment {
+  id: string;
+  name: string;
+  sizeBytes: number;
+}
+
 export interface QueuedMessage {
   name: 'message:send';
-  request: Omit<ClientEventPayload<'message:send'>, 'clientId'>;
+  request: Omit<ClientEventPayload<'message:send'>, 'clientId' | 'attachmentIds'>;
+  attachments: Attachment[];
 }
 
 export type Operation = QueuedWrite | QueuedMessage;

@@ -1,10 +1,13 @@
 import { ApiError, getRouteArea, SECOND_MS } from '@deskfolk/contract';
 import { callApi } from '../api';
+import { findLocalFileUri } from '../files/local-files';
+import { abortUpload, uploadFile } from '../files/transfers';
 import { generateIdempotencyKey } from '../ids';
 import { storeMessage } from '../query/chat-history';
 import { invalidateAreas } from '../query/client';
 import { getSessionScope, isSameScope } from '../session';
 import { emitEvent, isOffline } from '../socket';
+import type { QueuedMessage } from './items';
 import {
   findNextSendable,
   getRecordId,
@@ -36,7 +39,7 @@ function isRefusal(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status >= 400 &&
-    error.status < 500 &&
+    (error.status < 500 || error.code === 'storage_full') &&
     !TRANSIENT_CODES.includes(error.code)
   );
 }
@@ -53,14 +56,26 @@ async function rebaseLaterEdits(sent: OutboxItem, version: number): Promise<void
   for (const item of laterEdits) await saveOutboxItem(replaceBaseVersion(item, version));
 }
 
-async function sendItem(item: OutboxItem): Promise<void> {
-  if (item.name === 'message:send') {
-    storeMessage(
-      item.scope,
-      await emitEvent(item.scope, item.name, { ...item.request, clientId: item.key }),
-    );
-    return;
+async function sendMessageItem({
+  scope,
+  key,
+  request,
+  attachments,
+}: OutboxItem & QueuedMessage): Promise<void> {
+  for (const { id, name } of attachments) {
+    // Without the bytes, another tab has sent the message already, or the server refuses it below.
+    const uri = await findLocalFileUri('outbox', id);
+    if (uri) await uploadFile(scope, uri, { id, name, chatId: request.chatId });
   }
+  const attachmentIds = attachments.map(({ id }) => id);
+  storeMessage(
+    scope,
+    await emitEvent(scope, 'message:send', { ...request, attachmentIds, clientId: key }),
+  );
+}
+
+async function sendItem(item: OutboxItem): Promise<void> {
+  if (item.name === 'message:send') return sendMessageItem(item);
   const response = await callApi(item.scope, item.name, item.request, item.key);
   const isTextEdit = readRecordRequest(item).body?.baseVersion !== undefined;
   if (isTextEdit && response && 'version' in response)
@@ -78,7 +93,10 @@ async function processItem(item: OutboxItem): Promise<void> {
     if (!isRefusal(error)) throw error;
     // A caller that is still waiting shows the error in its form, which has the typed text.
     const isAwaited = outcomeListeners.has(item.key);
-    await (isAwaited ? deleteOutboxItem(item) : saveOutboxItem({ ...item, errorCode: error.code }));
+    const isDiscarded = !useOutbox.getState().items.some(({ key }) => key === item.key);
+    await (isAwaited || isDiscarded
+      ? deleteOutboxItem(item)
+      : saveOutboxItem({ ...item, errorCode: error.code }));
     reportOutcome(item.key, error);
   }
 }
@@ -138,6 +156,12 @@ export async function attemptOperation(operation: Operation): Promise<SendOutcom
     : new Promise<SendOutcome>((resolve) => outcomeListeners.set(key, resolve));
   void drainOutbox();
   return outcome;
+}
+
+export async function discardOutboxItem(item: OutboxItem): Promise<void> {
+  await deleteOutboxItem(item);
+  if (item.name === 'message:send') item.attachments.forEach(({ id }) => abortUpload(id));
+  void drainOutbox();
 }
 
 /** Retrying after a conflict overwrites the other person's text. */

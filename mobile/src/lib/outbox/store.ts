@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex, sortBy } from 'es-toolkit';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { deleteLocalFile } from '../files/local-files';
 import { listStorageKeys } from '../persisted-store';
 import { evictCache } from '../query/persistence';
 import { isSameScope, useSession } from '../session';
@@ -47,6 +48,8 @@ export function saveOutboxItem(item: OutboxItem): Promise<void> {
 export function deleteOutboxItem(item: OutboxItem): Promise<void> {
   return changeItems(async (items) => {
     await AsyncStorage.removeItem(KEY_PREFIX + item.key);
+    if (item.name === 'message:send')
+      await Promise.all(item.attachments.map(({ id }) => deleteLocalFile('outbox', id)));
     return items.filter(({ key }) => key !== item.key);
   });
 }

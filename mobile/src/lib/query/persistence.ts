@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attempt, isPlainObject, sortBy, sum, throttle } from 'es-toolkit';
 import { z } from 'zod';
 import packageJson from '../../../package.json';
+import { deleteCachedFiles } from '../files/file-cache';
 import { listStorageKeys } from '../persisted-store';
 import type { SessionScope } from '../session';
 import { isAccessError, queryClient } from './client';
@@ -98,7 +99,7 @@ const scheduleFlush = throttle(flushCache, WRITE_INTERVAL_MS);
 queryClient.getQueryCache().subscribe((event) => {
   const hasSettled =
     event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error');
-  if (!hasSettled && event.type !== 'removed') return;
+  if ((!hasSettled && event.type !== 'removed') || event.query.meta?.isTransient) return;
   changedHashes.add(event.query.queryHash);
   scheduleFlush();
 });
@@ -138,4 +139,5 @@ export async function wipeCache({ serverUrl, userId, portalId }: SessionScope): 
   // Another browser tab may have stored entries that this one never loaded.
   const hashPrefix = JSON.stringify(queryKey).slice(0, -1);
   await AsyncStorage.multiRemove(await listStorageKeys(KEY_PREFIX + hashPrefix));
+  await deleteCachedFiles({ serverUrl, userId, portalId });
 }

@@ -1,0 +1,1 @@
+export { FileRenameScreen as default } from '@/features/files/FileRenameScreen';
