@@ -4,7 +4,7 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/index.ts', 'src/cli.ts'],
+  entryPoints: ['src/index.ts', 'src/cli.ts', 'src/parsing/parser-process.ts'],
   outdir: 'dist',
   entryNames: '[name]',
   bundle: true,

@@ -2,6 +2,7 @@ import { getErrorMessage, StartupError } from '@deskfolk/server/lib/errors';
 import { createProxyServer } from 'http-proxy-3';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
+import { DEMO_CALENDAR, DEMO_CALENDAR_PATH } from './demo-calendar';
 
 const API_PATH = /^\/(api|socket\.io)([/?]|$)/;
 
@@ -26,12 +27,16 @@ export async function startGateway({
     target: API_PATH.test(request.url ?? '') ? apiUrl : metroUrl,
   });
 
-  const gateway = createServer((request, response) =>
+  const gateway = createServer((request, response) => {
+    if (request.url === DEMO_CALENDAR_PATH) {
+      response.writeHead(200, { 'Content-Type': 'text/calendar' }).end(DEMO_CALENDAR);
+      return;
+    }
     proxy.web(request, response, selectTarget(request), (error) => {
       if (response.headersSent) response.destroy();
       else response.writeHead(502).end(`Upstream request failed: ${getErrorMessage(error)}`);
-    }),
-  );
+    });
+  });
   gateway.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy());
     proxy.ws(request, socket, head, selectTarget(request), () => socket.destroy());

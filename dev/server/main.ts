@@ -7,6 +7,7 @@ import getPort from 'get-port';
 import { join } from 'node:path';
 import { formatBanner } from './banner';
 import { openDataDirectory } from './data-directory';
+import { DEMO_CALENDAR_PATH } from './demo-calendar';
 import { createDemoModel } from './demo-model';
 import { startExpo } from './expo';
 import { startGateway } from './gateway';
@@ -30,13 +31,22 @@ async function serveUntilSignal(): Promise<void> {
 
   const server = await startServer({
     // The gateway takes HOST and PORT. `parseSettings` would refuse an http:// LAN address.
-    settings: { ...settings, HOST: '127.0.0.1', PORT: 0, PUBLIC_URL: publicUrl },
+    settings: {
+      ...settings,
+      HOST: '127.0.0.1',
+      PORT: 0,
+      PUBLIC_URL: publicUrl,
+      // The gateway serves the demo's calendar feed.
+      INTEGRATION_PRIVATE_HOSTS: [
+        ...settings.INTEGRATION_PRIVATE_HOSTS,
+        new URL(localUrl).hostname,
+      ],
+    },
     mailer: terminalMailer,
     model: createModel(settings) ?? createDemoModel({ wordDelayMs: 20 }),
     clock: systemClock,
     logger: createLogger('warn'),
   });
-  await seedEmptyDatabase(server.app, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
   const metroUrl = `http://localhost:${await getPort()}`;
   const gateway = await startGateway({
@@ -45,6 +55,9 @@ async function serveUntilSignal(): Promise<void> {
     apiUrl: `http://127.0.0.1:${server.port}`,
     metroUrl,
   });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await seedEmptyDatabase(server.app, timeZone, localUrl + DEMO_CALENDAR_PATH);
+
   const expo = startExpo({
     projectDirectory: PROJECT_DIRECTORY,
     metroUrl,

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@deskfolk/contract';
+import { MINUTE_MS, SECOND_MS } from '@deskfolk/contract';
 import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
@@ -11,6 +11,8 @@ import { getErrorMessage, StartupError } from './lib/errors';
 import { openContext } from './open-context';
 
 const REQUEST_DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
+// Node's default of five minutes is too short for the largest upload on a slow mobile network.
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -19,7 +21,10 @@ export async function startServer(dependencies: Dependencies) {
   const { HOST, PORT } = dependencies.settings;
   const { app, realtime, closeContext } = await openContext(dependencies);
 
-  const httpServer = createServer(getRequestListener(createHttpApp(app).fetch));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    getRequestListener(createHttpApp(app).fetch),
+  );
   realtime.attachServer(httpServer);
   await once(httpServer.listen(PORT, HOST), 'listening').catch(async (error: unknown) => {
     await closeContext();

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { uploadFile } from '../support/files';
 import { startDemoServer } from './demo-server';
 
 let demo;
@@ -24,6 +25,8 @@ test.each([
   ['Summarise the website project', 'Tasks done: 1 of 4. Overdue: 0.'],
   ['Draft a plan for the warehouse move', 'Get quotes from movers'],
   ['Draft a plan for the summer party', 'A general outline for the summer party'],
+  ['What does the travel policy say about the hotel?', 'says:\n\n- The hotel limit is €140'],
+  ['Read the printer quote', 'Total: EUR 1,840'],
   ['Write me a poem', 'I am a demo model and did not understand that'],
   ['Create a project called Foo', 'I am a demo model and did not understand that'],
   ['What meetings do I have tomorrow?', 'Product page review'],
@@ -103,4 +106,12 @@ describe('outcomes', () => {
     expect(resultText).toMatch(/^Not done: /);
     expect(resultText).not.toContain(demo.idsByName['Sam Whitlock']);
   });
+});
+
+test('a request with an attachment is answered from that file', async () => {
+  const { mira, idsByName } = demo;
+  const chat = await mira.callRoute('createChat', { body: { agentId: idsByName.Analyst } });
+  const file = await uploadFile(mira, 'Lease.txt', 'Rent: 900\nDeposit: 1800', { chatId: chat.id });
+  const run = await mira.askAgent(chat.id, 'What is the deposit?', { attachmentIds: [file.id] });
+  expect(run.resultText).toContain('**Lease.txt** says:\n\n- Deposit: 1800');
 });

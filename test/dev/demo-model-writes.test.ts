@@ -182,3 +182,18 @@ test('a team chat becomes tasks with owners and dates', async () => {
     { title: 'Design the window poster', assigneeId: 'Lena Fischer', dueDate: '2030-03-15' },
   ]);
 });
+
+test('a document is proposed with its name, project and text', async () => {
+  const run = await demo.askAgent(
+    'Create a document called Checklist in Spring launch: order samples',
+    { agent: 'Scribe' },
+  );
+  expect(demo.listProposals(run)).toEqual([
+    {
+      tool: 'create_document',
+      projectId: 'Spring launch',
+      name: 'Checklist',
+      text: '# Checklist\n\nOrder samples',
+    },
+  ]);
+});

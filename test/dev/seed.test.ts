@@ -1,5 +1,8 @@
+import { DEMO_CALENDAR_PATH } from '@deskfolk/dev/server/demo-calendar';
+import { startGateway } from '@deskfolk/dev/server/gateway';
 import { seedEmptyDatabase } from '@deskfolk/dev/server/seed/index';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { connectFeed } from '../support/calendar-feed';
 import { startDemoServer } from './demo-server';
 
 let server, mira;
@@ -36,6 +39,26 @@ test('some chats have unread messages', async () => {
     { title: 'Spring launch', unreadCount: 3 },
     { title: 'Priya Nair', unreadCount: 0 },
     { title: 'General', unreadCount: 1 },
+  ]);
+});
+
+test('the sample files have their real types', async () => {
+  expect((await listItems('listFiles')).map((file) => file.mimeType).sort()).toEqual([
+    'application/pdf',
+    'image/png',
+    'text/csv',
+    'text/markdown',
+    'text/markdown',
+  ]);
+});
+
+test('the calendar feed of the gateway has events in any month', async () => {
+  const gateway = await startGateway({ host: '127.0.0.1', port: 0 });
+  await connectFeed(mira, `http://127.0.0.1:${gateway.address().port}${DEMO_CALENDAR_PATH}`);
+  gateway.close();
+  const query = { search: 'Payday', from: '2030-03-12T00:00:00Z', limit: 1 };
+  expect(await listItems('listEvents', { query })).toMatchObject([
+    { start: '2030-03-24T23:00:00.000Z', isAllDay: true },
   ]);
 });
 

@@ -22,6 +22,7 @@ export async function startTestServer(settingOverrides = {}) {
     FILES_DIR: await mkdtemp(join(tmpdir(), 'deskfolk-files-')),
     AI_BASE_URL: model.url,
     AI_MODEL: 'scripted',
+    INTEGRATION_PRIVATE_HOSTS: '127.0.0.1',
     ...settingOverrides,
   };
   const settings = parseSettings(environment);

@@ -1,4 +1,11 @@
-import { callRoute, parseApiError } from '@deskfolk/contract';
+import {
+  buildHeaders,
+  buildRouteUrl,
+  callRoute,
+  parseApiError,
+  parseResponse,
+  routes,
+} from '@deskfolk/contract';
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { waitUntil } from './wait';
@@ -30,6 +37,12 @@ export async function connectSocket(serverUrl, auth) {
   };
 }
 
+function buildFormData(fields) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  return form;
+}
+
 /** A signed-in user who reaches the server only through HTTP and Socket.IO. */
 export function createUserClient({ id, email, portalId, getServerUrl, getAccessToken }) {
   let connection;
@@ -39,7 +52,19 @@ export function createUserClient({ id, email, portalId, getServerUrl, getAccessT
     email,
     portalId,
     getAccessToken,
+    /** Returns the raw response. A body is sent as a multipart form. */
+    async fetchRoute(name, request = {}, options = {}) {
+      return fetch(buildRouteUrl(getServerUrl(), routes[name], request), {
+        method: routes[name].method.toUpperCase(),
+        headers: buildHeaders({ accessToken: await getAccessToken(), portalId, ...options }),
+        body: request.body && buildFormData(request.body),
+      });
+    },
     async callRoute(name, request = {}, options = {}) {
+      if (routes[name].bodyFormat === 'multipart') {
+        const response = await user.fetchRoute(name, request, options);
+        return parseResponse(routes[name].response, await response.json());
+      }
       return callRoute(name, request, {
         serverUrl: getServerUrl(),
         accessToken: await getAccessToken(),

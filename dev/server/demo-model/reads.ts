@@ -11,21 +11,24 @@ export interface SearchResult<Item> {
   names: Record<string, string>;
 }
 
+function defineRead<Output extends object>(toolName: string, outputSchema: z.ZodType<Output>) {
+  return function* (input: object): Steps<Output> {
+    const [output] = yield [{ toolName, input }];
+    const { data: failure } = toolErrorSchema.safeParse(output);
+    if (failure) throw new UnresolvedRequestError(`I could not look that up. ${failure.error}`);
+    return outputSchema.parse(output);
+  };
+}
+
 function defineSearch<Item>(toolName: string, itemSchema: z.ZodType<Item>) {
-  const outputSchema = toolErrorSchema.or(
+  return defineRead<SearchResult<Item>>(
+    toolName,
     z.object({
       items: z.array(itemSchema),
       totalCount: z.number(),
       names: z.record(z.string(), z.string()).default({}),
     }),
   );
-  return function* (input: object): Steps<SearchResult<Item>> {
-    const [rawOutput] = yield [{ toolName, input }];
-    const output = outputSchema.parse(rawOutput);
-    if ('error' in output)
-      throw new UnresolvedRequestError(`I could not look that up. ${output.error}`);
-    return output;
-  };
 }
 
 const taskSchema = z.object({
@@ -41,10 +44,15 @@ const eventSchema = z.object({
   title: z.string(),
   start: z.string(),
   attendeeIds: z.array(z.string()),
-  createdBy: z.string(),
+  createdBy: z.string().nullable(),
 });
 export type EventItem = z.infer<typeof eventSchema>;
 
+export const readFile = defineRead('read_file', z.object({ name: z.string(), text: z.string() }));
+export const searchFiles = defineSearch(
+  'search_files',
+  z.object({ id: z.string(), name: z.string() }),
+);
 export const searchTasks = defineSearch('search_tasks', taskSchema);
 export const searchEvents = defineSearch('search_events', eventSchema);
 export const findFreeTime = defineSearch('find_free_time', z.object({ start: z.string() }));

@@ -7,6 +7,8 @@ const requesterSchema = z.object({ id: z.string(), name: z.string() });
 const projectSchema = z.object({ id: z.string(), name: z.string().default('') });
 
 const CURRENT_REQUEST_SEPARATOR = '\n\nCurrent request:\n';
+const ATTACHMENTS_SEPARATOR = '\nAttached files: ';
+const FILE_ID = /(?<="id":")fil_\w+/g;
 const COURTESY_PREFIX =
   /^(?:(?:hi|hey|hello|ok|please|(?:can|could|would|will) you|i(?: want| need|['’]d like) (?:you )?to|let['’]s)\b[\s,!]*)+/i;
 const COURTESY_SUFFIX = /(?:[\s,.]+(?:please|thanks|thank you))?[\s.!?]*$/i;
@@ -51,12 +53,16 @@ export function parseRequest({ prompt, tools = [] }: LanguageModelV3CallOptions)
 
   const projectJson = findSystemValue(system, "This chat's project");
   const userTexts = listUserTexts(prompt);
-  const fullText = normalizeRequestText(userTexts.at(-1) ?? '', requester.name, agentName);
+  const [requestText = '', attachmentsJson = ''] = (userTexts.at(-1) ?? '').split(
+    ATTACHMENTS_SEPARATOR,
+  );
+  const fullText = normalizeRequestText(requestText, requester.name, agentName);
   const text = fullText.replace(COURTESY_SUFFIX, '');
   return {
     text,
     /** The closing courtesy and punctuation that `text` omits. */
     suffix: fullText.slice(text.length),
+    attachmentIds: attachmentsJson.match(FILE_ID) ?? [],
     earlierLines: userTexts.slice(0, -1).flatMap((userText) => userText.split(/\n+/)),
     requester,
     today,

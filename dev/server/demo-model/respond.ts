@@ -2,20 +2,25 @@ import type { LanguageModelV3CallOptions } from '@ai-sdk/provider';
 import { findTool, MISSING_SCOPE_TOOL_NAME } from '@deskfolk/server/agent/tools/index';
 import { type Steps, type ToolCall, UnresolvedRequestError } from './intent';
 import { INTENTS } from './intents';
+import { answerFromAttachment } from './intents/files';
 import { type DemoRequest, listStepOutputs, parseRequest } from './request';
 
-function* dispatchRequest(request: DemoRequest): Steps<string> {
+function* runMatchingIntent(request: DemoRequest): Steps<string> {
+  if (request.attachmentIds.length > 0) return yield* answerFromAttachment(request);
   for (const { patterns, handleRequest } of INTENTS) {
     const match = patterns.map((pattern) => pattern.exec(request.text)).find(Boolean);
-    if (!match) continue;
-    try {
-      return yield* handleRequest(request, match.groups ?? {});
-    } catch (error) {
-      if (error instanceof UnresolvedRequestError) return error.message;
-      throw error;
-    }
+    if (match) return yield* handleRequest(request, match.groups ?? {});
   }
   return request.texts.help;
+}
+
+function* dispatchRequest(request: DemoRequest): Steps<string> {
+  try {
+    return yield* runMatchingIntent(request);
+  } catch (error) {
+    if (error instanceof UnresolvedRequestError) return error.message;
+    throw error;
+  }
 }
 
 /** Replays the request's intent over the recorded outputs, and returns its next calls or answer. */

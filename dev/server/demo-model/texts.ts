@@ -16,6 +16,8 @@ export const ENGLISH_TEXTS = {
     '- Tell Lena that the proofs are back',
     '- Turn this chat into a plan',
     '- Write a status report',
+    '- What does the travel policy say about the hotel?',
+    '- Create a document called Launch checklist',
   ].join('\n'),
   overdue: 'Overdue',
   inProgress: 'In progress',

@@ -1,12 +1,12 @@
 import { createAgent } from '@deskfolk/server/modules/agents/service';
 import type { AcmePortal } from './people';
 
-/** Neither starting agent may record decisions or send messages, so the demo adds one that may. */
+/** Neither starting agent may write decisions, documents or messages, so the demo adds one. */
 export async function seedAgents({ runAs, timeline }: AcmePortal): Promise<void> {
   await runAs('mira', timeline.getInstant(-12, '15:20'), (actor) =>
     createAgent(actor, {
       name: 'Scribe',
-      description: 'Records decisions and passes on messages',
+      description: 'Records decisions, writes documents and passes on messages',
       instructions: 'You record decisions in one clear sentence and keep messages short.',
       scopes: [
         'people.read',
@@ -15,6 +15,8 @@ export async function seedAgents({ runAs, timeline }: AcmePortal): Promise<void>
         'chats.write',
         'decisions.read',
         'decisions.write',
+        'files.read',
+        'files.write',
       ],
     }),
   );

@@ -4,6 +4,8 @@ import {
   runInTransaction,
   type Transaction,
 } from '@deskfolk/server/lib/database/transaction';
+import { runAsMember, type StagedCaller } from '@deskfolk/server/modules/access/actor';
+import { createIntegration } from '@deskfolk/server/modules/integrations/service';
 import { markNotificationsRead } from '@deskfolk/server/modules/notifications/service';
 import { portals } from '@deskfolk/server/modules/portals/tables';
 import { seedAccessRequests } from './access-requests';
@@ -11,6 +13,7 @@ import { seedAgents } from './agents';
 import { seedChats } from './chats';
 import { seedDecisions } from './decisions';
 import { seedEvents } from './events';
+import { seedFiles } from './files';
 import { seedHarbourWorks } from './harbour-works';
 import { ACME, seedOrganization } from './people';
 import { seedPortal } from './portal';
@@ -18,7 +21,7 @@ import { seedProjects } from './projects';
 import { seedTasks } from './tasks';
 import { createTimeline, type Timeline } from './timeline';
 
-async function seedAcme(tx: Transaction, timeline: Timeline): Promise<void> {
+async function seedAcme(tx: Transaction, timeline: Timeline) {
   const portal = await seedPortal(tx, ACME, timeline);
   await seedOrganization(portal);
   await seedAgents(portal);
@@ -31,17 +34,41 @@ async function seedAcme(tx: Transaction, timeline: Timeline): Promise<void> {
   );
   await seedChats(portal, projectIds);
   await seedAccessRequests(tx, portal);
+  return { portalId: portal.portalId, adminId: portal.userIds.mira, projectIds };
 }
 
-/** Does nothing once a portal exists. One transaction, so an interrupted seed leaves no rows. */
-export function seedEmptyDatabase(app: AppContext, timeZone: string): Promise<void> {
+/** Null once a portal exists. One transaction, so that an interruption leaves no rows. */
+function seedPortals(app: AppContext, timeZone: string) {
   return runInTransaction(app, async (tx) => {
     await acquireLock(tx, 'seed');
-    if ((await tx.db.$count(portals)) > 0) return;
+    if ((await tx.db.$count(portals)) > 0) return null;
 
     const timeline = createTimeline(tx.now, timeZone);
     const backdatedTx = { ...tx, now: timeline.getInstant(-20, '09:00') };
-    await seedAcme(backdatedTx, timeline);
+    const acme = await seedAcme(backdatedTx, timeline);
     await seedHarbourWorks(backdatedTx, timeline);
+    return acme;
   });
+}
+
+/** Does nothing once a portal exists. Without `calendarFeedUrl`, no feed is connected. */
+export async function seedEmptyDatabase(
+  app: AppContext,
+  timeZone: string,
+  calendarFeedUrl?: string,
+): Promise<void> {
+  const acme = await seedPortals(app, timeZone);
+  if (!acme) return;
+
+  const { portalId, adminId, projectIds } = acme;
+  const runTransaction: StagedCaller['runTransaction'] = (operation) =>
+    runAsMember(app, { portalId, userId: adminId }, operation);
+  const admin = { app, portalId, runTransaction, runFinalTransaction: runTransaction };
+  await seedFiles(admin, projectIds);
+  if (calendarFeedUrl)
+    await createIntegration(admin, {
+      kind: 'calendar_feed',
+      name: 'Company calendar',
+      url: calendarFeedUrl,
+    });
 }

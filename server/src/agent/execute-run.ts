@@ -5,6 +5,7 @@ import { enqueueDeferredRuns, hasWorkerQuota } from '../modules/runs/limits';
 import { listActions } from '../modules/runs/queries';
 import { failRun, lockRun, updateRun } from '../modules/runs/state';
 import type { RunRow } from '../modules/runs/tables';
+import { sendApprovedCall } from './actions/integration-calls';
 import { buildClaim, isClaimable, releaseLease, runWithLease, startLeaseRenewal } from './lease';
 import { callModel } from './model/call-model';
 import type { ModelResponse } from './model/read-response';
@@ -18,7 +19,7 @@ import { listOfferedTools } from './tools';
 
 async function loadRequestSource(actor: AgentActor, run: RunRow): Promise<RequestSource> {
   const actions = run.turns.length > 0 ? await listActions(actor, [run.id]) : [];
-  return { run, actions, tools: listOfferedTools(actor), timeZone: actor.timeZone };
+  return { run, actions, tools: await listOfferedTools(actor), timeZone: actor.timeZone };
 }
 
 /** Null if the run has ended, awaits approval, has a live worker or exceeds its requester's quota. */
@@ -61,13 +62,30 @@ async function requestResponse(
   }
 }
 
+/** Returns the source with the outcomes of the calls, or null if the run was lost meanwhile. */
+async function sendApprovedCalls(
+  app: AppContext,
+  claimed: RequestSource,
+  abortSignal: AbortSignal,
+): Promise<RequestSource | null> {
+  const approvedActions = claimed.actions.filter((action) => action.status === 'approved');
+  if (approvedActions.length === 0) return claimed;
+  for (const action of approvedActions) {
+    abortSignal.throwIfAborted();
+    await sendApprovedCall(app, claimed.run, action);
+  }
+  return runWithLease(app, claimed.run, async (tx, run) =>
+    loadRequestSource((await verifyRunAccess(tx, run)).actor, run),
+  );
+}
+
 /** Alternates between a model call, outside any transaction, and one transaction that applies it. */
 async function runSteps(
   app: AppContext,
   claimed: RequestSource,
   abortSignal: AbortSignal,
 ): Promise<void> {
-  let source: RequestSource | null = claimed;
+  let source = await sendApprovedCalls(app, claimed, abortSignal);
   while (source) {
     const response = await requestResponse(app, source, abortSignal);
     source = await runWithLease(app, claimed.run, async (tx, run) => {

@@ -1,11 +1,11 @@
-import type { Scope } from '@deskfolk/contract';
+import { REFUSAL_PREFIX, type Scope } from '@deskfolk/contract';
 import { recordActivity } from '../modules/activity/service';
 import { appendMessage } from '../modules/messages/append';
 import type { RunRow } from '../modules/runs/tables';
 import { findRefusalCause, type RunAccess } from './run-access';
 
 export function formatRefusal(scope: Scope): string {
-  return `Outside granted access: ${scope}`;
+  return `${REFUSAL_PREFIX}${scope}`;
 }
 
 export async function postRefusal(access: RunAccess, run: RunRow, scope: Scope): Promise<void> {

@@ -27,6 +27,7 @@ export async function loadRunAccess(requester: Actor, run: RunRow): Promise<RunA
   const agentActor: AgentActor = {
     ...requester,
     agentId: agent.id,
+    runChatId: run.chatId,
     permissions: agent.effectiveScopes,
   };
   return { actor: restrictToAudience(agentActor, chatMembers), requester, agent, chatMembers };
@@ -70,8 +71,13 @@ export async function verifyRunAccess(tx: PortalTransaction, run: RunRow): Promi
   }
 }
 
-export function findRefusalCause({ requester, agent }: RunAccess, scope: Scope): Refusal['cause'] {
+export function findRefusalCause(
+  { actor, requester, agent }: RunAccess,
+  scope: Scope,
+): Refusal['cause'] {
   if (!isSectionEnabledFor(requester.enabledSections, scope)) return 'section';
   if (!hasPermission(requester, scope)) return 'requester';
-  return agent.effectiveScopes.includes(scope) ? 'audience' : 'agent';
+  // A run that holds the scope is refused only if an integration is not granted to its agent.
+  const isRemovedByAudience = agent.effectiveScopes.includes(scope) && !hasPermission(actor, scope);
+  return isRemovedByAudience ? 'audience' : 'agent';
 }

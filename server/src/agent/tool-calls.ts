@@ -4,12 +4,13 @@ import { AppError, parseInput } from '../lib/errors';
 import { hasPermission } from '../modules/access/actor';
 import type { ActionRow, RunRow } from '../modules/runs/tables';
 import type { CallResult, ToolCall, Turn } from '../modules/runs/transcript';
-import { proposeAction } from './actions/propose';
+import { proposeAction, proposeIntegrationCall } from './actions/propose';
 import { recordRead, recordTargetRead, type RunReads } from './reads';
 import { formatRefusal } from './refusal';
 import type { AgentActor } from './run-access';
 import { findTool, MISSING_SCOPE_TOOL_NAME } from './tools';
 import { parseToolInput, requireArguments } from './tools/arguments';
+import { findIntegrationTool, INTEGRATION_SCOPE, isToolGranted } from './tools/integrations';
 
 const MAX_CALLS_PER_RESPONSE = 100;
 
@@ -33,6 +34,21 @@ function refuseScope(effects: CallEffects, scope: Scope): CallResult {
   return formatError(`${formatRefusal(scope)}. The requester has been told.`);
 }
 
+async function processIntegrationCall(
+  actor: AgentActor,
+  run: RunRow,
+  call: ToolCall,
+  effects: CallEffects,
+): Promise<CallResult> {
+  const tool = await findIntegrationTool(actor, call.toolName);
+  if (!tool) return formatError(`Tool "${call.toolName}" does not exist.`);
+  if (!isToolGranted(actor, tool)) return refuseScope(effects, INTEGRATION_SCOPE);
+  const payload = requireArguments(call.argumentsText);
+  const action = await proposeIntegrationCall(actor, run, { tool, payload }, effects.actions);
+  effects.actions.push(action);
+  return { actionId: action.id };
+}
+
 async function processCall(
   actor: AgentActor,
   run: RunRow,
@@ -47,7 +63,7 @@ async function processCall(
   }
 
   const tool = findTool(call.toolName);
-  if (!tool) return formatError(`Tool "${call.toolName}" does not exist.`);
+  if (!tool) return processIntegrationCall(actor, run, call, effects);
   if (!hasPermission(actor, tool.scope)) return refuseScope(effects, tool.scope);
   const payload = parseToolInput(tool, requireArguments(call.argumentsText), {
     timeZone: actor.timeZone,

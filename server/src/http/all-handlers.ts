@@ -9,6 +9,8 @@ import { chatHandlers } from '../modules/chats/routes';
 import { decisionHandlers } from '../modules/decisions/routes';
 import { departmentHandlers } from '../modules/departments/routes';
 import { eventHandlers } from '../modules/events/routes';
+import { fileHandlers, photoHandlers } from '../modules/files/routes';
+import { integrationHandlers } from '../modules/integrations/routes';
 import { memberHandlers } from '../modules/members/routes';
 import { messageHandlers } from '../modules/messages/routes';
 import { notificationHandlers } from '../modules/notifications/routes';
@@ -32,10 +34,13 @@ export const allHandlers: Handlers<Routes> = {
   ...decisionHandlers,
   ...departmentHandlers,
   ...eventHandlers,
+  ...fileHandlers,
+  ...integrationHandlers,
   ...memberHandlers,
   ...messageHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
+  ...photoHandlers,
   ...portalHandlers,
   ...projectHandlers,
   ...resultHandlers,

@@ -43,10 +43,12 @@ export function createApi(app: AppContext) {
     // `Handlers` has already checked each handler against its route.
     const handler = allHandlers[name] as UntypedHandler;
     api.openAPIRegistry.registerPath(describeRoute(name, route));
-    if (route.body) api.on(route.method, route.path, limitBodySize);
+    if (route.body && route.bodyFormat !== 'multipart')
+      api.on(route.method, route.path, limitBodySize);
     api.on(route.method, route.path, async (http) => {
       http.header('Cache-Control', 'no-store');
       const response = await dispatchRoute(app, route, handler, http);
+      if (route.responseFormat === 'binary') return response as Response;
       return route.status === 204 ? http.body(null, 204) : http.json(response, route.status ?? 200);
     });
   }

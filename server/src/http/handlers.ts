@@ -3,7 +3,8 @@ import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { AppContext } from '../lib/context';
-import type { AccountActor, Actor } from '../modules/access/actor';
+import type { AccountActor, SessionActor, StagedCaller } from '../modules/access/actor';
+import type { IncomingFile } from '../modules/files/storage';
 
 export interface HttpEnvironment {
   Bindings: HttpBindings;
@@ -15,14 +16,18 @@ type CallerFor<Access> = Access extends 'public'
   ? AppContext
   : Access extends 'account'
     ? AccountActor
-    : Actor;
+    : SessionActor;
+
+type FileOf<Route> = Route extends { bodyFormat: 'multipart' } ? { file: IncomingFile } : unknown;
 
 type Handler<Route> = Route extends RouteDefinition
   ? (
-      caller: CallerFor<Route['access']>,
-      request: ParsedRequestOf<Route>,
+      caller: Route extends { hasSlowIo: true }
+        ? StagedCaller<SessionActor>
+        : CallerFor<Route['access']>,
+      request: ParsedRequestOf<Route> & FileOf<Route>,
       http: HttpContext,
-    ) => Promise<z.input<Route['response']>>
+    ) => Promise<Route extends { responseFormat: 'binary' } ? Response : z.input<Route['response']>>
   : never;
 
 /** One handler per route. It receives a validated request and a caller with the route's access. */

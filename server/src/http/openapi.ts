@@ -4,6 +4,7 @@ import {
   isPortalRoute,
   problemSchema,
   type RouteDefinition,
+  UPLOAD_FIELD_NAME,
 } from '@deskfolk/contract';
 import type { RouteConfig } from '@hono/zod-openapi';
 import { z } from 'zod';
@@ -13,6 +14,20 @@ function describeHeaders(route: RouteDefinition) {
     ...(isPortalRoute(route) && { 'X-Portal-Id': z.string() }),
     ...(acceptsIdempotencyKey(route) && { 'Idempotency-Key': z.string().optional() }),
   });
+}
+
+const BYTES_SCHEMA = z.string().meta({ format: 'binary' });
+
+function describeBody(route: RouteDefinition, body: z.ZodType): z.ZodType {
+  return route.bodyFormat === 'multipart'
+    ? body.and(z.object({ [UPLOAD_FIELD_NAME]: BYTES_SCHEMA }))
+    : body;
+}
+
+function describeResponse(route: RouteDefinition): Record<string, { schema: z.ZodType }> {
+  return route.responseFormat === 'binary'
+    ? { '*/*': { schema: BYTES_SCHEMA } }
+    : { 'application/json': { schema: route.response } };
 }
 
 export function describeRoute(name: string, route: RouteDefinition): RouteConfig {
@@ -30,13 +45,13 @@ export function describeRoute(name: string, route: RouteDefinition): RouteConfig
       query: route.query,
       body: route.body && {
         required: true,
-        content: { [getBodyMediaType(route)]: { schema: route.body } },
+        content: { [getBodyMediaType(route)]: { schema: describeBody(route, route.body) } },
       },
     },
     responses: {
       [status]: {
         description: 'Success',
-        content: status === 204 ? undefined : { 'application/json': { schema: route.response } },
+        content: status === 204 ? undefined : describeResponse(route),
       },
       default: {
         description: 'Failure',

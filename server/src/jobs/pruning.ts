@@ -5,6 +5,7 @@ import type { AppContext } from '../lib/context';
 import { runInTransaction } from '../lib/database/transaction';
 import { endSessions } from '../modules/auth/sessions';
 import { loginCodes, loginFailures, qrCodes, sessions } from '../modules/auth/tables';
+import { pruneUnsentAttachments } from '../modules/files/attachments';
 import { idempotencyKeys } from '../modules/idempotency/tables';
 import { notifications } from '../modules/notifications/tables';
 
@@ -18,6 +19,7 @@ export function pruneExpiredRows(app: AppContext): Promise<void> {
     await tx.db
       .delete(notifications)
       .where(lte(notifications.createdAt, shiftInstant(tx.now, -NOTIFICATION_TTL_MS)));
+    await pruneUnsentAttachments(tx);
     await endSessions(tx, lte(sessions.expiresAt, tx.now));
   });
 }

@@ -2,12 +2,15 @@ import { MINUTE_MS, SECOND_MS } from '@deskfolk/contract';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { AppContext } from '../lib/context';
 import { fireDueReminders } from '../modules/events/reminders';
+import { pruneIncomingFiles } from '../modules/files/storage';
+import { syncDueIntegrations } from '../modules/integrations/sync';
 import { mailAwayReaders } from '../modules/notifications/mailing';
 import { sweepRuns } from '../modules/runs/sweep';
 import type { Realtime } from '../realtime/realtime';
 import { pruneExpiredRows } from './pruning';
 
 const SWEEP_INTERVAL_MS = 5 * SECOND_MS;
+const PRUNE_INTERVAL_MS = 10 * MINUTE_MS;
 
 interface PeriodicTask {
   intervalMs: number;
@@ -23,7 +26,9 @@ export function startSchedule(app: AppContext, realtime: Realtime) {
       intervalMs: SWEEP_INTERVAL_MS,
       execute: () => mailAwayReaders(app, realtime.listOccupiedRooms),
     },
-    { intervalMs: 10 * MINUTE_MS, execute: () => pruneExpiredRows(app) },
+    { intervalMs: SWEEP_INTERVAL_MS, execute: () => syncDueIntegrations(app) },
+    { intervalMs: PRUNE_INTERVAL_MS, execute: () => pruneExpiredRows(app) },
+    { intervalMs: PRUNE_INTERVAL_MS, execute: () => pruneIncomingFiles(app) },
   ];
   const controller = new AbortController();
 

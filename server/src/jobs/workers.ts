@@ -6,8 +6,9 @@ import { createPool } from '../lib/database/connection';
 import { getErrorMessage } from '../lib/errors';
 import { createJobLogger, jobPayloadSchemas } from '../lib/job-queue';
 import { mailSchema } from '../lib/mailer';
+import { deleteStoredFile } from '../modules/files/storage';
 
-const MAIL_CONCURRENCY = 8;
+const SHORT_JOB_CONCURRENCY = 8;
 const POOL_SIZE = 8;
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -31,7 +32,9 @@ export async function startWorkers(app: AppContext) {
           rethrowWithoutParameters,
         ),
     }),
-    await startRunner(MAIL_CONCURRENCY, {
+    await startRunner(SHORT_JOB_CONCURRENCY, {
+      delete_stored_file: (payload) =>
+        deleteStoredFile(app, jobPayloadSchemas.delete_stored_file.parse(payload).storageRef),
       async send_mail(payload) {
         const { encryptedMail } = jobPayloadSchemas.send_mail.parse(payload);
         await app.mailer.sendMail(mailSchema.parse(await app.secrets.decryptJson(encryptedMail)));

@@ -6,6 +6,7 @@ import type { Transaction } from './database/transaction';
 import type { Mail } from './mailer';
 
 export const jobPayloadSchemas = {
+  delete_stored_file: z.object({ storageRef: z.string() }),
   execute_run: z.object({ portalId: z.string(), runId: z.string() }),
   send_mail: z.object({ encryptedMail: z.string() }),
 };

@@ -36,7 +36,7 @@ beforeAll(async () => {
   };
   await updateMember(portal.admin, callers.suspended, { role: 'admin', status: 'suspended' });
   records = await createSampleRecords(server, portal, callers.pending);
-  samples = buildSampleRequests(records);
+  samples = buildSampleRequests(records, server.getUrl());
 });
 afterAll(() => server.stop());
 
@@ -103,7 +103,7 @@ describe.for(listOperationNames(isPortalRoute))('%s', (name) => {
 test.for(
   listOperationNames((operation) => isPortalRoute(operation) && operation.access !== 'admin'),
 )('%s hides the records of projects and chats from a colleague outside them', (name) => {
-  const { project, task, decision, event, result, chat, message, run, action } = records;
+  const { project, task, decision, event, result, chat, message, run, action, file } = records;
   return expectRecordsHidden(callers.colleague, name, [
     project,
     task,
@@ -114,6 +114,7 @@ test.for(
     message,
     run,
     action,
+    file,
   ]);
 });
 

@@ -63,7 +63,12 @@ test('a connected admin learns of a request, with the verified address', async (
 
 test('an admin who is away gets a mail', async ({ server, portal, admin, outsider }) => {
   await requestAccess(outsider, portal);
-  expect(await flushMails(server, admin)).toMatchObject([{ subject: 'New request to join Acme' }]);
+  expect(await flushMails(server, admin)).toMatchObject([
+    {
+      subject: 'New request to join Acme',
+      text: expect.stringContaining(`/admin/requests?portal=${admin.portalId}`),
+    },
+  ]);
 });
 
 test.for([

@@ -1,10 +1,14 @@
 import { OAUTH_CLIENT_ID } from '@deskfolk/contract';
+import { buildStripedPng } from '@deskfolk/dev/server/seed/sample-files';
+import { connectFeed } from '../../support/calendar-feed';
+import { uploadBinaryFile } from '../../support/files';
 import { callOnRecord, listItems, requestAccess } from '../../support/requests';
 import { replyWithCalls } from '../../support/scripted-model';
 
 /** Part of the text of every sample record, so that a leak is recognisable in any response. */
 export const CONFIDENTIAL_TEXT = 'Confidential';
 
+const IMAGE = new File([buildStripedPng(1, [[0, 0, 0]])], 'sample.png');
 const TIME_RANGE = { start: '2099-01-05T09:00:00Z', end: '2099-01-05T10:00:00Z' };
 
 /** Creates one record of every kind. The admin owns all but the request of `requester`. */
@@ -35,15 +39,19 @@ export async function createSampleRecords(server, portal, requester) {
     task: await createRecord('createTask', { projectId, title: text }),
     decision: await createRecord('createDecision', { projectId, statement: text }),
     event: await createRecord('createEvent', { ...TIME_RANGE, title: text }),
+    file: await uploadBinaryFile(admin, { projectId, name: text }),
+    photo: { id: (await createRecord('setPhoto', { file: IMAGE })).avatarFileId },
+    integration: await connectFeed(admin, `${server.getUrl()}/api/missing.ics`),
     result: await callOnRecord(admin, 'saveResult', project, { runId: finishedRun.id }),
   };
 }
 
 /** For every route and socket event: the access that it must demand, and a valid request. */
-export function buildSampleRequests(records) {
+export function buildSampleRequests(records, serverUrl) {
   const { portal, admin, project, chat, run, finishedRun, action, session, accessRequest } =
     records;
   const { message, agent, department, task, decision, event, result } = records;
+  const { file, photo, integration } = records;
   const targetRecord = (record, body) => ({ params: { id: record.id }, body });
   const projectId = project.id;
   const email = 'sample@acme.example';
@@ -103,6 +111,28 @@ export function buildSampleRequests(records) {
     updateEvent: ['calendar.write', targetRecord(event, { title: 'Sample' })],
     deleteEvent: ['calendar.write', targetRecord(event)],
     leaveEvent: ['calendar.write', targetRecord(event)],
+    listFiles: ['files.read', { query: { search: CONFIDENTIAL_TEXT } }],
+    getFile: ['files.read', targetRecord(file)],
+    uploadFile: ['files.write', { body: { projectId, file: IMAGE } }],
+    renameFile: ['files.write', targetRecord(file, { name: 'Sample' })],
+    deleteFile: ['files.write', targetRecord(file)],
+    getFileContent: ['files.read', targetRecord(file)],
+    getFilePreview: ['files.read', targetRecord(file)],
+    createFileLinks: ['files.read', targetRecord(file, {})],
+    getLinkedContent: ['public', { params: { token: 'token' } }],
+    getLinkedPreview: ['public', { params: { token: 'token' } }],
+    setPhoto: ['member', { body: { file: IMAGE } }],
+    deletePhoto: ['member'],
+    getPhoto: ['member', targetRecord(photo)],
+    listIntegrations: ['member'],
+    getIntegration: ['member', targetRecord(integration)],
+    createIntegration: [
+      'admin',
+      { body: { kind: 'mcp', name: 'Sample', url: serverUrl, agentIds: [agent.id] } },
+    ],
+    updateIntegration: ['admin', targetRecord(integration, { enabled: false })],
+    testIntegration: ['admin', targetRecord(integration)],
+    deleteIntegration: ['admin', targetRecord(integration)],
     listChats: ['chats.read'],
     getChat: ['chats.read', targetRecord(chat)],
     createChat: ['chats.write', { body: { memberIds: [admin.id] } }],

@@ -1,8 +1,12 @@
 import { SERVER_DIRECTORY } from '@deskfolk/server/lib/paths';
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestDatabase } from '../../support/database';
+import { buildDocx, uploadFile } from '../../support/files';
 import {
   callOnRecord,
   listItems,
@@ -63,6 +67,7 @@ beforeAll(async () => {
     SECRET_KEY: 'test-secret-key-with-32-characters',
     SMTP_URL: smtpListener.url,
     MAIL_FROM: 'deskfolk@acme.example',
+    FILES_DIR: await mkdtemp(join(tmpdir(), 'deskfolk-files-')),
     AI_BASE_URL: model.url,
     AI_MODEL: 'scripted',
   };
@@ -77,6 +82,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await serverProcess?.stop();
   await Promise.all([model.stop(), smtpListener.stop(), database.drop()]);
+  await rm(environment.FILES_DIR, { recursive: true });
 });
 
 describe('the server', () => {
@@ -118,6 +124,14 @@ describe('the server', () => {
     expect(await callOnRecord(admin, 'saveResult', project, { runId: run.id })).toMatchObject({
       text: 'I created the task.',
     });
+  });
+
+  test('parses an upload in the bundled parser process', async () => {
+    const admin = await signInUser(ADMIN_EMAIL);
+    await uploadFile(admin, 'a.docx', buildDocx('Quarterly report'));
+    expect(await listValues(admin, 'listFiles', 'name', { search: 'quarterly' })).toEqual([
+      'a.docx',
+    ]);
   });
 
   test('exits cleanly on SIGTERM and lets its sockets reconnect', async () => {

@@ -1,5 +1,6 @@
 import type { Intent } from '../intent';
 import { decisionIntents } from './decisions';
+import { fileIntents } from './files';
 import { meetingIntents } from './meetings';
 import { messageIntents } from './messages';
 import { planIntents } from './plans';
@@ -9,6 +10,7 @@ import { taskCreationIntents } from './task-creation';
 
 /** The first match wins. Reports come last, because their patterns match anywhere in a request. */
 export const INTENTS: Intent[] = [
+  ...fileIntents,
   ...taskCreationIntents,
   ...decisionIntents,
   ...messageIntents,

@@ -9,7 +9,8 @@ import { type AgentActor, loadRunAccess } from '../run-access';
 import { getWriteTool } from '../tools';
 import { parseToolInput } from '../tools/arguments';
 import type { Payload } from '../tools/definition';
-import { requireScope } from './execute';
+import { isIntegrationCall, requireScope } from './execute';
+import { previewIntegrationCall, requireGrantedTool } from './integration-preview';
 import { previewWrite } from './preview';
 
 const TARGET_FIELD_NAMES = ['id', 'chatId', 'recipientId'];
@@ -19,14 +20,15 @@ export function requireProposed(action: ActionRow): void {
     throw new AppError('already_decided', `Action ${action.id} is already ${action.status}.`);
 }
 
-/** Merges `edit` into the action's payload and checks the result like a new proposal. */
-export async function applyEdit(
-  actor: AgentActor,
-  run: RunRow,
-  action: ActionRow,
-  edit: Payload,
-): Promise<ActionRow> {
-  requireScope(actor, action);
+async function editIntegrationCall(actor: AgentActor, action: ActionRow, edit: Payload) {
+  const payload = { ...action.payload, ...edit };
+  return {
+    payload,
+    preview: previewIntegrationCall(await requireGrantedTool(actor, action.tool), payload),
+  };
+}
+
+async function editWrite(actor: AgentActor, run: RunRow, action: ActionRow, edit: Payload) {
   const changedTargetField = TARGET_FIELD_NAMES.find(
     (name) => name in edit && edit[name] !== action.payload[name],
   );
@@ -42,11 +44,21 @@ export async function applyEdit(
     { ...action.payload, ...edit },
     { timeZone: actor.timeZone, projectId: run.projectId },
   );
-  const changes = {
-    payload,
-    preview: await previewWrite(actor, { tool, target: action.target, payload }),
-    isEdited: true,
-  };
+  return { payload, preview: await previewWrite(actor, { tool, target: action.target, payload }) };
+}
+
+/** Merges `edit` into the action's payload and checks the result like a new proposal. */
+export async function applyEdit(
+  actor: AgentActor,
+  run: RunRow,
+  action: ActionRow,
+  edit: Payload,
+): Promise<ActionRow> {
+  requireScope(actor, action);
+  const edited = isIntegrationCall(action)
+    ? await editIntegrationCall(actor, action, edit)
+    : await editWrite(actor, run, action, edit);
+  const changes = { ...edited, isEdited: true };
   await actor.db.update(agentActions).set(changes).where(eq(agentActions.id, action.id));
   return { ...action, ...changes };
 }

@@ -9,6 +9,7 @@ import type { ActionRow, RunRow } from '../../modules/runs/tables';
 import { formatRefusal } from '../refusal';
 import type { AgentActor } from '../run-access';
 import { getWriteTool } from '../tools';
+import { requireGrantedTool } from './integration-preview';
 import { lockTargetFields, performWrite } from './preview';
 
 export function requireScope(actor: AgentActor, action: ActionRow): void {
@@ -16,8 +17,16 @@ export function requireScope(actor: AgentActor, action: ActionRow): void {
     throw new AppError('outside_access', formatRefusal(action.type));
 }
 
+export function isIntegrationCall(action: ActionRow): boolean {
+  return action.preview.targetType === 'integration';
+}
+
 async function applyAction(actor: AgentActor, action: ActionRow): Promise<void> {
   requireScope(actor, action);
+  if (isIntegrationCall(action)) {
+    await requireGrantedTool(actor, action.tool);
+    return;
+  }
   const tool = getWriteTool(action.tool);
   const { target, payload, preview } = action;
   if (preview.before && !isEqual(await lockTargetFields(actor, tool, target), preview.before)) {
@@ -41,7 +50,10 @@ async function findFailureReason(
     : 'invalid';
 }
 
-/** The effect, the action's status and the audit entry commit together or not at all. */
+/**
+ * The effect, the action's status and the audit entry commit together or not at all. An
+ * integration call only becomes `approved`: the run's worker sends it after the commit.
+ */
 export async function executeAction(
   actor: AgentActor,
   run: RunRow,
@@ -63,6 +75,6 @@ export async function executeAction(
     run,
     action,
     action.isAutomatic ? 'action_automatic' : 'action_approved',
-    { status: 'executed' },
+    { status: isIntegrationCall(action) ? 'approved' : 'executed' },
   );
 }

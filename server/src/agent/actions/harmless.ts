@@ -1,14 +1,15 @@
 import { type ActionPreview, listReferencedUserIds } from '@deskfolk/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Actor } from '../../modules/access/actor';
 import { lockWritableProject } from '../../modules/projects/visibility';
-import { agentRuns, type RunRow } from '../../modules/runs/tables';
+import { agentActions, agentRuns, type RunRow } from '../../modules/runs/tables';
 
 const HARMLESS_TARGET_TYPES: ActionPreview['targetType'][] = [
   'project',
   'task',
   'event',
   'decision',
+  'file',
 ];
 
 async function hasChatReadOutsideProject(
@@ -19,8 +20,13 @@ async function hasChatReadOutsideProject(
   const hasOutsideRecord = sql`exists (
     select 1 from jsonb_array_elements(${agentRuns.readRecords}) as record
     where record ->> 'type' <> 'person' and record ->> 'projectId' is distinct from ${projectId})`;
+  const hasIntegrationOutput = sql`exists (select 1 from ${agentActions}
+    where ${agentActions.runId} = ${agentRuns.id} and ${agentActions.sentAt} is not null)`;
   return (
-    (await actor.db.$count(agentRuns, and(eq(agentRuns.chatId, chatId), hasOutsideRecord))) > 0
+    (await actor.db.$count(
+      agentRuns,
+      and(eq(agentRuns.chatId, chatId), or(hasOutsideRecord, hasIntegrationOutput)),
+    )) > 0
   );
 }
 

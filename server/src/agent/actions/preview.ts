@@ -71,6 +71,7 @@ export function previewWrite(actor: AgentActor, call: WriteCall): Promise<Action
       after,
       names,
       clashes: await listClashes(actor, target, after),
+      arguments: [],
       isUndoable: tool.undo !== undefined,
     };
   }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@deskfolk/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import { AppError, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
@@ -7,11 +7,22 @@ import { computeSha256 } from '../../lib/secrets';
 import { type ActionRow, agentActions, type RunRow } from '../../modules/runs/tables';
 import type { AgentActor } from '../run-access';
 import type { Payload, WriteTool } from '../tools/definition';
+import { INTEGRATION_SCOPE, type IntegrationTool } from '../tools/integrations';
 import { executeAction } from './execute';
 import { isHarmlessCreation } from './harmless';
+import { previewIntegrationCall } from './integration-preview';
 import { previewWrite } from './preview';
 
-function requireStepCapacity(stepActions: ActionRow[], target: string, callHash: string): void {
+type Proposal = Pick<
+  ActionRow,
+  'type' | 'tool' | 'target' | 'payload' | 'callHash' | 'preview' | 'isAutomatic'
+>;
+
+function hashCall(run: RunRow, toolName: string, payload: Payload): string {
+  return computeSha256(JSON.stringify([run.messageId, toolName, payload]));
+}
+
+function requireStepCapacity(stepActions: ActionRow[], callHash: string, target?: string): void {
   if (stepActions.length >= LIMITS.actionsPerStep) {
     throw new AppError(
       'invalid_input',
@@ -28,21 +39,44 @@ function requireStepCapacity(stepActions: ActionRow[], target: string, callHash:
 
 /** Stops a looping model or a retried run from creating the same record twice for one request. */
 async function requireNotYetCreated(actor: AgentActor, callHash: string): Promise<void> {
-  const [executed] = await actor.db
-    .select({ target: agentActions.target })
+  const [earlier] = await actor.db
+    .select({ target: agentActions.target, status: agentActions.status })
     .from(agentActions)
     .where(
       and(
         eq(agentActions.callHash, callHash),
-        eq(agentActions.status, 'executed'),
+        or(eq(agentActions.status, 'executed'), eq(agentActions.reason, 'unknown_outcome')),
         isNull(agentActions.undoneAt),
       ),
     );
-  if (executed)
-    throw new AppError(
-      'invalid_input',
-      `Not repeated: this call was already executed for this request, as ${executed.target}.`,
-    );
+  if (!earlier) return;
+  throw new AppError(
+    'invalid_input',
+    earlier.status === 'executed'
+      ? `Not repeated: this call was already executed for this request, as ${earlier.target}.`
+      : 'Not repeated: this call was already sent for this request, and its outcome is unknown.',
+  );
+}
+
+async function insertProposal(
+  actor: AgentActor,
+  run: RunRow,
+  callIndex: number,
+  proposal: Proposal,
+): Promise<ActionRow> {
+  const inserted = await actor.db
+    .insert(agentActions)
+    .values({
+      ...proposal,
+      id: generateId('action'),
+      runId: run.id,
+      stepIndex: run.turns.length,
+      callIndex,
+      status: 'proposed',
+      createdAt: actor.now,
+    })
+    .returning();
+  return requireFound(inserted, 'The inserted action');
 }
 
 /** Stores a write as a proposal, and executes it at once if it needs no approval. */
@@ -54,8 +88,8 @@ export async function proposeAction(
 ): Promise<ActionRow> {
   const isCreation = tool.operation === 'create';
   const target = isCreation ? generateId(tool.targetType) : String(payload.id);
-  const callHash = computeSha256(JSON.stringify([run.messageId, tool.name, payload]));
-  requireStepCapacity(stepActions, target, callHash);
+  const callHash = hashCall(run, tool.name, payload);
+  requireStepCapacity(stepActions, callHash, target);
   if (isCreation) await requireNotYetCreated(actor, callHash);
 
   const preview = await previewWrite(actor, { tool, target, payload });
@@ -64,24 +98,35 @@ export async function proposeAction(
   const isAutomatic =
     !run.aiSettings.confirmActions && (await isHarmlessCreation(actor, run, preview));
 
-  const inserted = await actor.db
-    .insert(agentActions)
-    .values({
-      id: generateId('action'),
-      runId: run.id,
-      stepIndex: run.turns.length,
-      callIndex: stepActions.length,
-      type: tool.scope,
-      tool: tool.name,
-      target,
-      payload,
-      callHash,
-      preview,
-      status: 'proposed',
-      isAutomatic,
-      createdAt: actor.now,
-    })
-    .returning();
-  const action = requireFound(inserted, 'The inserted action');
+  const action = await insertProposal(actor, run, stepActions.length, {
+    type: tool.scope,
+    tool: tool.name,
+    target,
+    payload,
+    callHash,
+    preview,
+    isAutomatic,
+  });
   return isAutomatic ? executeAction(actor, run, action) : action;
+}
+
+/** Always waits for approval, because even a read sends its arguments to another server. */
+export async function proposeIntegrationCall(
+  actor: AgentActor,
+  run: RunRow,
+  { tool, payload }: { tool: IntegrationTool; payload: Payload },
+  stepActions: ActionRow[],
+): Promise<ActionRow> {
+  const callHash = hashCall(run, tool.name, payload);
+  requireStepCapacity(stepActions, callHash);
+  await requireNotYetCreated(actor, callHash);
+  return insertProposal(actor, run, stepActions.length, {
+    type: INTEGRATION_SCOPE,
+    tool: tool.name,
+    target: tool.integration.id,
+    payload,
+    callHash,
+    preview: previewIntegrationCall(tool, payload),
+    isAutomatic: false,
+  });
 }

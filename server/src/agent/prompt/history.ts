@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, lte } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Actor } from '../../modules/access/actor';
+import { type Actor, hasPermission } from '../../modules/access/actor';
+import { findFiles } from '../../modules/files/queries';
 import { messages } from '../../modules/messages/tables';
 import { classifyRecords, linkActionTarget } from '../../modules/runs/sources';
 import { agentActions, agentRuns, type RunRow } from '../../modules/runs/tables';
@@ -11,6 +12,17 @@ import { RunFailure } from '../run-failure';
 
 const MAX_MESSAGE_COUNT = 200;
 const MAX_OUTCOME_COUNT = 50;
+
+/** Without `files.read` only the ids appear, so that the model can name the scope that it lacks. */
+function appendAttachments(
+  text: string,
+  attachmentIds: string[],
+  namesById: Map<string, string>,
+): string {
+  if (attachmentIds.length === 0) return text;
+  const attachments = attachmentIds.map((id) => ({ id, name: namesById.get(id) }));
+  return `${text}\nAttached files: ${JSON.stringify(attachments)}`;
+}
 
 /** The chat's visible messages, oldest first, ending with the one that started `run`. */
 export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMessage[]> {
@@ -46,7 +58,14 @@ export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMes
   const hasOtherAuthors = authorIds.some((id) => id !== run.requestedBy && id !== run.agentId);
   const names = hasOtherAuthors ? await resolveNames(actor, authorIds) : {};
 
-  return rows.reverse().map(({ authorId, text }) => {
+  const attachmentIds = rows.flatMap((row) => row.attachmentIds);
+  const attachments = hasPermission(actor, 'files.read')
+    ? await findFiles(actor, attachmentIds)
+    : [];
+  const fileNamesById = new Map(attachments.map(({ id, name }) => [id, name]));
+
+  return rows.reverse().map(({ authorId, ...message }) => {
+    const text = appendAttachments(message.text, message.attachmentIds, fileNamesById);
     if (authorId === run.agentId) return { role: 'assistant', text };
     return { role: 'user', text: hasOtherAuthors ? `${names[authorId]}: ${text}` : text };
   });

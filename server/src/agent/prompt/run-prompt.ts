@@ -41,7 +41,7 @@ export async function buildRunPrompt(
   const sections = [buildInstructions(access, run.aiSettings)];
   const byteBudget =
     computePromptByteBudget(actor.app.settings.AI_CONTEXT_TOKENS) -
-    measureBytes(listOfferedTools(actor));
+    measureBytes(await listOfferedTools(actor));
   const freeBytes = Math.max(byteBudget - measureBytes([sections, history.at(-1)]), 0);
   const maxMemberCount = Math.ceil((freeBytes * MEMBER_LIST_SHARE) / ESTIMATED_BYTES_PER_MEMBER);
   let reads = { steps: run.steps, readRecords: run.readRecords };

@@ -19,11 +19,21 @@ export const eventTools = [
   defineSearchTool({
     name: 'search_events',
     scope: 'calendar.read',
-    description: 'Find events that overlap from..to, sorted by start.',
+    description:
+      'Find events that overlap from..to, sorted by start. attendeeId excludes company-wide events.',
     recordType: 'event',
     inputSchema: eventFilterSchema.extend(searchParameters),
     list: listEvents,
-    fieldNames: ['id', 'title', 'start', 'end', 'attendeeIds', 'createdBy', 'projectId'],
+    fieldNames: [
+      'id',
+      'title',
+      'start',
+      'end',
+      'isAllDay',
+      'attendeeIds',
+      'createdBy',
+      'projectId',
+    ],
     link: ({ id, title, projectId }) => ({ id, title, projectId }),
   }),
   defineReadTool({

@@ -4,6 +4,8 @@ import { type Actor, hasPermission } from '../../modules/access/actor';
 import { decisionTools } from './decisions';
 import type { Tool, WriteTool } from './definition';
 import { eventTools } from './events';
+import { fileTools } from './files';
+import { listOfferedIntegrationTools } from './integrations';
 import { messageTools } from './messages';
 import { peopleTools } from './people';
 import { projectTools } from './projects';
@@ -16,6 +18,7 @@ const TOOLS: Tool[] = [
   ...eventTools,
   ...decisionTools,
   ...messageTools,
+  ...fileTools,
 ];
 
 export const MISSING_SCOPE_TOOL_NAME = 'report_missing_scope';
@@ -31,7 +34,7 @@ export function getWriteTool(name: string): WriteTool {
 }
 
 /** The granted tools, and one with which the model names a scope that it lacks. */
-export function listOfferedTools(actor: Actor): LanguageModelV3FunctionTool[] {
+export async function listOfferedTools(actor: Actor): Promise<LanguageModelV3FunctionTool[]> {
   const offeredTools = TOOLS.filter((tool) => hasPermission(actor, tool.scope)).map(
     ({ name, description, modelSchema }): LanguageModelV3FunctionTool => ({
       type: 'function',
@@ -40,6 +43,7 @@ export function listOfferedTools(actor: Actor): LanguageModelV3FunctionTool[] {
       inputSchema: modelSchema,
     }),
   );
+  offeredTools.push(...(await listOfferedIntegrationTools(actor)));
   const missingScopes = scopeSchema.options.filter((scope) => !hasPermission(actor, scope));
   if (missingScopes.length > 0) {
     offeredTools.push({

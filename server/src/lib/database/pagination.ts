@@ -44,10 +44,12 @@ export function createPaginator<SortedRow>(query: PageQuery, order: SortOrder<So
   const columns = order.keys.map((key) => key.column);
   const comparison = sql.raw(order.direction === 'asc' ? '>' : '<');
 
+  const cursorValues = query.cursor ? decodeCursor(query.cursor, order) : undefined;
+
   return {
-    condition: query.cursor
-      ? sql`${columns} ${comparison} ${decodeCursor(query.cursor, order)}`
-      : undefined,
+    /** The sort values of the previous page's last row. */
+    cursorValues,
+    condition: cursorValues && sql`${columns} ${comparison} ${cursorValues}`,
     orderBy: columns.map(order.direction === 'asc' ? asc : desc),
     /** One extra row reveals whether another page follows. */
     rowLimit: pageSize + 1,

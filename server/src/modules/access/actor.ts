@@ -34,6 +34,22 @@ export interface Actor extends PortalTransaction {
   audienceIds: string[];
   /** The agent that acts for the user, if any. */
   agentId: string | null;
+  /** The chat of the agent's run, whose attachments it may read without `chats.read`. */
+  runChatId: string | null;
+}
+
+/** The actor of an HTTP request. */
+export interface SessionActor extends Actor {
+  sessionId: string;
+}
+
+/** A member whose request waits for slow I/O between transactions. Each one checks access anew. */
+export interface StagedCaller<Member extends Actor = Actor> {
+  app: AppContext;
+  portalId: string;
+  runTransaction<Result>(operation: (actor: Member) => Promise<Result>): Promise<Result>;
+  /** Makes the request's write, at most once per idempotency key, and returns its response. */
+  runFinalTransaction<Result>(operation: (actor: Member) => Promise<Result>): Promise<Result>;
 }
 
 export async function loadActor(tx: PortalTransaction, userId: string): Promise<Actor> {
@@ -71,6 +87,7 @@ export async function loadActor(tx: PortalTransaction, userId: string): Promise<
     permissions: computeEffectivePermissions(member),
     audienceIds: [],
     agentId: null,
+    runChatId: null,
   };
 }
 

@@ -1,10 +1,12 @@
 import type { CalendarEvent, EventQuery, Page } from '@deskfolk/contract';
 import { and, eq, getTableColumns, gt, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { filterEqual, filterWords, selectSubquery } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import { lockRow } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
 import { type Actor, hasPermission, isVisibleToAll } from '../access/actor';
+import { findFeedEvent, listFeedEvents } from '../integrations/feed-events';
 import { projects } from '../projects/tables';
 import { isProjectMember } from '../projects/visibility';
 import { eventAttendees, events } from './tables';
@@ -50,6 +52,8 @@ function presentEvent(
   const isCreator = row.createdBy === actor.userId;
   return {
     ...row,
+    integrationId: null,
+    isAllDay: false,
     canEdit: canWrite && isCreator,
     canLeave: canWrite && !isCreator && row.attendeeIds.includes(actor.userId),
   };
@@ -64,6 +68,9 @@ const BY_START: SortOrder<CalendarEvent> = {
   getValues: (event) => [event.start, event.id],
 };
 
+/** Sorts like `BY_START`, because every `start` has the same length. */
+const getSortKey = (event: CalendarEvent) => BY_START.getValues(event).join();
+
 export async function listEvents(actor: Actor, query: EventQuery): Promise<Page<CalendarEvent>> {
   const filter = and(
     isEventVisible(actor),
@@ -76,13 +83,21 @@ export async function listEvents(actor: Actor, query: EventQuery): Promise<Page<
   const rows = await selectEvents(actor, filter, paginator.condition)
     .orderBy(...paginator.orderBy)
     .limit(paginator.rowLimit);
+  const feedEvents = await listFeedEvents(actor, query);
+  const cursorKey = paginator.cursorValues?.join() ?? '';
+  const candidates = [
+    ...rows.map((row) => presentEvent(actor, row)),
+    ...feedEvents.filter((event) => getSortKey(event) > cursorKey),
+  ];
   return paginator.buildPage(
-    rows.map((row) => presentEvent(actor, row)),
-    query.includeCount ? await actor.db.$count(events, filter) : undefined,
+    sortBy(candidates, ['start', 'id']),
+    query.includeCount ? (await actor.db.$count(events, filter)) + feedEvents.length : undefined,
   );
 }
 
 export async function getEvent(actor: Actor, id: string): Promise<CalendarEvent> {
+  const feedEvent = await findFeedEvent(actor, id);
+  if (feedEvent) return feedEvent;
   return presentEvent(
     actor,
     requireFound(

@@ -74,6 +74,11 @@ async function linkProject(actor: Actor, projectId: string): Promise<void> {
 /** Locks an event for a change, and tells everyone who sees it now to refetch after the commit. */
 async function beginEventChange(actor: Actor, id: string): Promise<CalendarEvent> {
   const event = await lockEvent(actor, id);
+  if (event.integrationId)
+    throw new AppError(
+      'permission_denied',
+      `Event ${id} comes from a calendar feed and is read-only.`,
+    );
   // An attendee need not be in the event's project, so this lookup ignores project membership.
   const [project] = event.projectId
     ? await actor.db

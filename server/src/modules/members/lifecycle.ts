@@ -12,6 +12,7 @@ import {
 } from '../../lib/realtime-commands';
 import { recordActivity } from '../activity/service';
 import { joinGeneralChat } from '../chats/membership';
+import { replacePhoto } from '../files/photos';
 import { notifications } from '../notifications/tables';
 import { cancelOpenRuns } from '../runs/state';
 import { agentRuns } from '../runs/tables';
@@ -24,7 +25,18 @@ export function announceAccessChange(tx: PortalTransaction, userId: string): voi
   invalidateMembers(
     tx,
     [userId],
-    ['agents', 'widgets', 'notifications', 'projects', 'tasks', 'decisions', 'events', 'chats'],
+    [
+      'agents',
+      'widgets',
+      'notifications',
+      'projects',
+      'tasks',
+      'decisions',
+      'events',
+      'chats',
+      'files',
+      'integrations',
+    ],
   );
 }
 
@@ -71,11 +83,11 @@ export async function eraseMember(tx: PortalTransaction, userId: string): Promis
       title: '',
       departmentId: null,
       managerId: null,
-      avatarFileId: null,
       contactFields: {},
     })
     .where(eq(memberships.userId, userId));
   await tx.db.update(memberships).set({ managerId: null }).where(eq(memberships.managerId, userId));
+  await replacePhoto(tx, userId, null);
   await revokePortalAccess(tx, userId);
   await tx.db.delete(notifications).where(eq(notifications.userId, userId));
   await recordActivity(tx, { kind: 'member_deleted', targetId: userId });

@@ -5,6 +5,7 @@ import { createEmitCommand, getChatRoom } from '../../lib/realtime-commands';
 import type { Actor } from '../access/actor';
 import { chats } from '../chats/tables';
 import { isChatVisible } from '../chats/visibility';
+import { deleteAttachments } from '../files/attachments';
 import { messages } from './tables';
 
 async function lockOwnMessage(actor: Actor, id: string): Promise<Message> {
@@ -51,5 +52,6 @@ export async function editMessage(actor: Actor, id: string, text: string): Promi
 /** The row stays as a tombstone, so that other devices learn of the deletion when they catch up. */
 export async function deleteMessage(actor: Actor, id: string): Promise<Message> {
   const current = await lockOwnMessage(actor, id);
+  await deleteAttachments(actor, current);
   return changeMessage(actor, current, { text: '', attachmentIds: [], deletedAt: actor.now });
 }

@@ -7,6 +7,7 @@ import { listAgents } from '../agents/service';
 import { listActiveChatMembers } from '../chats/membership';
 import { chatMembers } from '../chats/tables';
 import { type ChatRow, lockChatRow } from '../chats/visibility';
+import { attachFiles } from '../files/attachments';
 import { notifyUsers } from '../notifications/service';
 import { startRun } from '../runs/service';
 import { appendMessage } from './append';
@@ -69,6 +70,7 @@ export async function sendMessage(
     authorKind: 'user',
     runId: agentId ? runId : null,
   });
+  await attachFiles(actor, message);
   await actor.db
     .update(chatMembers)
     .set({ lastReadSeq: message.seq })

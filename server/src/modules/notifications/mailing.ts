@@ -24,11 +24,11 @@ async function composeMail(
   { locale, timeZone, portalName }: Recipient,
 ) {
   const texts = MAIL_TEXTS[locale];
-  const baseUrl = tx.app.settings.PUBLIC_URL;
+  const buildLink = (path: string) => `${tx.app.settings.PUBLIC_URL}${path}?portal=${tx.portalId}`;
   if (kind === 'access_request')
-    return texts.accessRequested({ portalName, title, url: `${baseUrl}/admin/requests` });
+    return texts.accessRequested({ portalName, title, url: buildLink('/admin/requests') });
   if (kind === 'approval')
-    return texts.approvalWaiting({ portalName, title, url: `${baseUrl}/chats/${refId}` });
+    return texts.approvalWaiting({ portalName, title, url: buildLink(`/chats/${refId}`) });
 
   const { start, end } = requireFound(
     await tx.db.select().from(events).where(eq(events.id, refId)),
@@ -43,7 +43,7 @@ async function composeMail(
     portalName,
     title,
     time: `${time} (${timeZone})`,
-    url: `${baseUrl}/events/${refId}`,
+    url: buildLink(`/events/${refId}`),
   });
 }
 

@@ -5,6 +5,12 @@ import type { PortalTransaction } from '../../lib/database/transaction';
 import { recordActivity } from '../activity/service';
 import { type ActionRow, agentActions, type RunRow } from './tables';
 
+export const UNKNOWN_OUTCOME = {
+  status: 'failed',
+  reason: 'unknown_outcome',
+  detail: 'The call was sent but no result arrived. It may have taken effect, so do not repeat it.',
+} as const;
+
 /** Writes an action's outcome and its audit entry, in the caller's transaction. */
 export async function recordActionOutcome(
   tx: PortalTransaction,

@@ -9,6 +9,9 @@ import { isChatVisible } from '../chats/visibility';
 import { decisions } from '../decisions/tables';
 import { isEventVisible } from '../events/queries';
 import { events } from '../events/tables';
+import { isFileVisible } from '../files/queries';
+import { files } from '../files/tables';
+import { parseFeedEventYear } from '../integrations/calendar-feed';
 import { projects } from '../projects/tables';
 import { isProjectVisible } from '../projects/visibility';
 import { tasks } from '../tasks/tables';
@@ -39,6 +42,7 @@ const VISIBILITY_RULES: Record<RecordType, VisibilityRule> = {
     },
   },
   event: { scope: 'calendar.read', rows: { idColumn: events.id, isVisible: isEventVisible } },
+  file: { scope: 'files.read', rows: { idColumn: files.id, isVisible: isFileVisible } },
   chat: {
     scope: 'chats.read',
     rows: { idColumn: chats.id, isVisible: (actor) => isChatVisible(actor, chats.id) },
@@ -60,7 +64,11 @@ async function loadVisibility(
     select ${rule.idColumn} as id, case when ${rule.isVisible(actor)} then 'visible' else 'hidden' end as visibility
     from ${rule.idColumn.table} where ${isAnyOf(rule.idColumn, ids)}`);
   const visibilityById = new Map(rows.map((row) => [row.id, row.visibility]));
-  return ids.map((id) => visibilityById.get(id) ?? 'deleted');
+  // The events of a calendar feed are the same for every member.
+  const feedVisibility = actor.enabledSections.includes('integrations') ? 'visible' : 'hidden';
+  return ids.map(
+    (id) => visibilityById.get(id) ?? (parseFeedEventYear(id) ? feedVisibility : 'deleted'),
+  );
 }
 
 /** Groups `records` by whether the actor and its whole audience may see them now. Keeps the order. */

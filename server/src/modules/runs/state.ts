@@ -6,7 +6,7 @@ import { requireFound } from '../../lib/errors';
 import { enqueueJob } from '../../lib/job-queue';
 import { createEmitCommand, getChatRoom, getMemberRoom } from '../../lib/realtime-commands';
 import { deleteNotifications, notifyUsers } from '../notifications/service';
-import { recordActionOutcome } from './action-status';
+import { recordActionOutcome, UNKNOWN_OUTCOME } from './action-status';
 import { listActions, presentForeignRun, presentOwnRun } from './queries';
 import { agentRuns, type RunRow } from './tables';
 
@@ -94,12 +94,27 @@ export async function clearApprovalNotification(tx: PortalTransaction, run: RunR
     await deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
 }
 
+/** An approved action is an integration call that is either waiting to be sent or in flight. */
+async function voidOpenActions(
+  tx: PortalTransaction,
+  run: RunRow,
+  reason: 'cancelled' | 'expired',
+): Promise<void> {
+  for (const action of await listActions(tx, [run.id])) {
+    if (action.status !== 'proposed' && action.status !== 'approved') continue;
+    if (action.sentAt) await recordActionOutcome(tx, run, action, 'action_failed', UNKNOWN_OUTCOME);
+    else
+      await recordActionOutcome(tx, run, action, 'action_rejected', { status: 'rejected', reason });
+  }
+}
+
 export async function failRun(
   tx: PortalTransaction,
   run: RunRow,
   errorCode: RunErrorCode,
   error: string,
 ): Promise<void> {
+  await voidOpenActions(tx, run, 'cancelled');
   await updateRun(tx, run, { status: 'failed', errorCode, error });
   await notifyRunFinished(tx, run);
   tx.commands.push({ type: 'abort_run', runId: run.id });
@@ -110,10 +125,7 @@ export async function cancelRun(
   run: RunRow,
   reason: 'cancelled' | 'expired',
 ): Promise<RunRow> {
-  for (const action of await listActions(tx, [run.id])) {
-    if (action.status === 'proposed')
-      await recordActionOutcome(tx, run, action, 'action_rejected', { status: 'rejected', reason });
-  }
+  await voidOpenActions(tx, run, reason);
   if (run.status === 'awaiting_approval') await clearApprovalNotification(tx, run);
   tx.commands.push({ type: 'abort_run', runId: run.id });
   return updateRun(tx, run, { status: 'cancelled' });

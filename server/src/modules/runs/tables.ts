@@ -93,6 +93,8 @@ export const agentActions = definePortalTable(
     isEdited: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     decidedAt: instant(),
+    /** When a worker began to send an integration call. */
+    sentAt: instant(),
     undoneAt: instant(),
   },
   (table) => [
