@@ -2,6 +2,7 @@ import { createModel } from '@deskfolk/server/agent/model/create-model';
 import { startServer } from '@deskfolk/server/app';
 import { systemClock } from '@deskfolk/server/lib/clock';
 import { createLogger } from '@deskfolk/server/lib/logger';
+import { createIntegration } from '@deskfolk/server/modules/integrations/service';
 import { exitWithError } from '@deskfolk/server/production';
 import getPort from 'get-port';
 import { join } from 'node:path';
@@ -48,6 +49,9 @@ async function serveUntilSignal(): Promise<void> {
     logger: createLogger('warn'),
   });
 
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const seededAdmin = await seedEmptyDatabase(server.app, timeZone);
+
   const metroUrl = `http://localhost:${await getPort()}`;
   const gateway = await startGateway({
     host: settings.HOST,
@@ -55,8 +59,13 @@ async function serveUntilSignal(): Promise<void> {
     apiUrl: `http://127.0.0.1:${server.port}`,
     metroUrl,
   });
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  await seedEmptyDatabase(server.app, timeZone, localUrl + DEMO_CALENDAR_PATH);
+  if (seededAdmin) {
+    await createIntegration(seededAdmin, {
+      kind: 'calendar_feed',
+      name: 'Company calendar',
+      url: localUrl + DEMO_CALENDAR_PATH,
+    });
+  }
 
   const expo = startExpo({
     projectDirectory: PROJECT_DIRECTORY,

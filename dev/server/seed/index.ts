@@ -5,7 +5,6 @@ import {
   type Transaction,
 } from '@deskfolk/server/lib/database/transaction';
 import { runAsMember, type StagedCaller } from '@deskfolk/server/modules/access/actor';
-import { createIntegration } from '@deskfolk/server/modules/integrations/service';
 import { markNotificationsRead } from '@deskfolk/server/modules/notifications/service';
 import { portals } from '@deskfolk/server/modules/portals/tables';
 import { seedAccessRequests } from './access-requests';
@@ -51,24 +50,18 @@ function seedPortals(app: AppContext, timeZone: string) {
   });
 }
 
-/** Does nothing once a portal exists. Without `calendarFeedUrl`, no feed is connected. */
+/** Returns Acme's admin, or null without seeding if a portal exists. */
 export async function seedEmptyDatabase(
   app: AppContext,
   timeZone: string,
-  calendarFeedUrl?: string,
-): Promise<void> {
+): Promise<StagedCaller | null> {
   const acme = await seedPortals(app, timeZone);
-  if (!acme) return;
+  if (!acme) return null;
 
   const { portalId, adminId, projectIds } = acme;
   const runTransaction: StagedCaller['runTransaction'] = (operation) =>
     runAsMember(app, { portalId, userId: adminId }, operation);
   const admin = { app, portalId, runTransaction, runFinalTransaction: runTransaction };
   await seedFiles(admin, projectIds);
-  if (calendarFeedUrl)
-    await createIntegration(admin, {
-      kind: 'calendar_feed',
-      name: 'Company calendar',
-      url: calendarFeedUrl,
-    });
+  return admin;
 }

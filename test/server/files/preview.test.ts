@@ -1,4 +1,6 @@
 import { buildPdf } from '@deskfolk/dev/server/seed/sample-files';
+import { detectMimeType } from '@deskfolk/server/modules/files/formats';
+import { renderPreview } from '@deskfolk/server/modules/files/preview/page';
 import { parseDocument } from '@deskfolk/server/parsing/documents';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -14,11 +16,15 @@ async function fetchPreview(user, name, content, query) {
   return user.fetchRoute('getFilePreview', { params: { id }, query });
 }
 
-/** Calls the parser in this process, which is faster than an upload. */
-async function parseContent(server, format, content) {
+async function writeSample(server, content) {
   const path = join(server.environment.FILES_DIR, 'sample');
   await writeFile(path, content);
-  return parseDocument({ format, source: { path } });
+  return path;
+}
+
+/** Calls the parser in this process, which is faster than an upload. */
+async function parseContent(server, format, content) {
+  return parseDocument({ format, source: { path: await writeSample(server, content) } });
 }
 
 test.for([
@@ -92,6 +98,10 @@ test.for([
     'protected by a password',
     () => String(buildPdf(['Text'])).replace('/Root', `${PDF_ENCRYPTION} /Root`),
   ],
-])('the preview of %s contains "%s"', async ([name, expectedText, buildContent], { admin }) => {
-  expect(await (await fetchPreview(admin, name, buildContent())).text()).toContain(expectedText);
+])('the preview of %s contains "%s"', async ([name, expectedText, buildContent], { server }) => {
+  const path = await writeSample(server, buildContent());
+  const file = { name, mimeType: await detectMimeType(path, name), sizeBytes: 1, source: { path } };
+  expect(await renderPreview(file, '/download', { locale: 'en', theme: 'light' })).toContain(
+    expectedText,
+  );
 });
