@@ -6,6 +6,10 @@ export async function requestReminderPermission(): Promise<void> {
   if ('Notification' in window) await Notification.requestPermission();
 }
 
+export async function cancelDeviceReminders(): Promise<void> {
+  for (const timer of timersByEventId.values()) clearTimeout(timer);
+}
+
 /** Returns whether the browser will show the reminder, which it does while this tab is open. */
 export async function scheduleDeviceReminder({
   eventId,

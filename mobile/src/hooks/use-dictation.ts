@@ -41,6 +41,9 @@ export function useDictation(text: string, onDictate: (text: string) => void) {
   // The text before the current utterance. Null while the shared recogniser is not this hook's.
   const committedText = useRef<string | null>(null);
 
+  // True while `startDictation` awaits the permission. Typing or leaving the screen resets it.
+  const isStarting = useRef(false);
+
   function releaseRecognizer(): void {
     committedText.current = null;
     setIsListening(false);
@@ -63,6 +66,7 @@ export function useDictation(text: string, onDictate: (text: string) => void) {
 
   /** Ends dictation without a final result, which would overwrite the user's own edit. */
   const abortDictation = useCallback(() => {
+    isStarting.current = false;
     if (committedText.current === null) return;
     committedText.current = null;
     setIsListening(false);
@@ -73,12 +77,15 @@ export function useDictation(text: string, onDictate: (text: string) => void) {
   async function startDictation(): Promise<void> {
     setError(null);
     if (!recognizer.isRecognitionAvailable()) return setError('unavailable');
+    isStarting.current = true;
     // A browser asks when recognition starts, and reports a denial as an error event.
     if (Platform.OS !== 'web' && !(await recognizer.requestPermissionsAsync()).granted)
       return setError('denied');
 
     const lang = chooseLanguageTag(i18n.language);
     const requiresOnDeviceRecognition = await canRecognizeOnDevice(lang);
+    if (!isStarting.current) return;
+    isStarting.current = false;
     committedText.current = text;
     setIsListening(true);
     recognizer.start({

@@ -46,6 +46,7 @@ export function subscribeToEvent<Name extends ServerEventName>(
 /** Keeps a socket connected for `scope` until the returned function is called. */
 export function openSocket(scope: SessionScope): () => void {
   let token = '';
+  let refusalCount = 0;
   let rejoinTimer: ReturnType<typeof setTimeout> | undefined;
 
   const socket = io(scope.serverUrl, {
@@ -65,7 +66,10 @@ export function openSocket(scope: SessionScope): () => void {
   socket.onAny((name: string, payload: unknown) =>
     subscribers.forEach((receiveEvent) => receiveEvent(name, payload)),
   );
-  socket.on('connect', () => useConnection.setState({ status: 'online' }));
+  socket.on('connect', () => {
+    refusalCount = 0;
+    useConnection.setState({ status: 'online' });
+  });
   socket.on('disconnect', () => {
     useConnection.setState({ status: 'connecting' });
     // The server closed the socket on purpose. Its answer to a new handshake gives the reason.
@@ -76,10 +80,12 @@ export function openSocket(scope: SessionScope): () => void {
     // Socket.IO retries transport failures with backoff, but never a refused handshake.
     if (socket.active) return;
     const refusal = parseApiError('data' in error ? error.data : null);
-    const isTokenRejected = refusal.code === 'unauthenticated' && token !== '';
+    const isTokenRejected = refusal.code === 'unauthenticated';
+    refusalCount++;
+    const delayMs = isTokenRejected && refusalCount === 1 ? 0 : REJOIN_DELAY_MS;
+    rejoinTimer = setTimeout(() => socket.connect(), delayMs);
     if (isTokenRejected) discardAccessToken(token);
-    rejoinTimer = setTimeout(() => socket.connect(), isTokenRejected ? 0 : REJOIN_DELAY_MS);
-    void handleAccessError(scope, refusal);
+    else void handleAccessError(scope, refusal);
   });
 
   return () => {

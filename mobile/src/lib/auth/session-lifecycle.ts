@@ -22,8 +22,7 @@ export async function beginSession(serverUrl: string, tokens: TokenResponse): Pr
 export async function endSession(): Promise<void> {
   const scope = getSessionScope();
   useSession.setState({ userId: '', portalId: null });
-  await deleteTokens();
-  await wipeCache({ ...scope, portalId: null });
+  await Promise.all([deleteTokens(), wipeCache({ ...scope, portalId: null })]);
 }
 
 export function signOutOfPortal(scope: SessionScope): void {
@@ -35,12 +34,15 @@ export function signOutOfPortal(scope: SessionScope): void {
   deleteDrafts(scope);
 }
 
-/** Only these two answers sign anyone out. A network failure never does. */
+/**
+ * Only these answers sign anyone out. A network failure never does. Callers pass `unauthenticated`
+ * only when a refreshed token was rejected too.
+ */
 export async function handleAccessError(scope: SessionScope, error: unknown): Promise<void> {
   if (!(error instanceof ApiError) || !scope.userId || !isSameUser(scope, getSessionScope()))
     return;
   if (error.code === 'membership_suspended' && scope.portalId) signOutOfPortal(scope);
-  if (error.code === 'invalid_grant') {
+  if (error.code === 'invalid_grant' || error.code === 'unauthenticated') {
     showToast({ message: i18n.t('errors.unauthenticated'), isError: true });
     await endSession();
   }

@@ -14,6 +14,8 @@ interface AccessToken {
 
 let accessToken: AccessToken | null = null;
 let pendingRefresh: Promise<AccessToken> | null = null;
+/** Increases when a session ends, so that its late results cannot affect the next session. */
+let sessionGeneration = 0;
 
 function decodeAccessToken(value: string): AccessToken {
   const { sub = '', exp = 0, iat = 0 } = decodeJwt(value);
@@ -22,14 +24,16 @@ function decodeAccessToken(value: string): AccessToken {
 }
 
 export async function storeTokens(tokens: TokenResponse): Promise<AccessToken> {
+  const token = decodeAccessToken(tokens.access_token);
+  accessToken = token;
   await saveRefreshToken(tokens.refresh_token);
-  accessToken = decodeAccessToken(tokens.access_token);
-  return accessToken;
+  return token;
 }
 
 export function deleteTokens(): Promise<void> {
   accessToken = null;
   pendingRefresh = null;
+  sessionGeneration++;
   return saveRefreshToken(undefined);
 }
 
@@ -45,7 +49,15 @@ function requireSignedIn(scope: SessionScope): void {
 }
 
 async function refreshAccessToken(scope: SessionScope): Promise<AccessToken> {
-  const tokens = await exchangeRefreshToken(scope.serverUrl, await loadRefreshToken());
+  const generation = sessionGeneration;
+  function requireSameSession(): void {
+    if (generation !== sessionGeneration)
+      throw new ApiError('session_ended', 'The session ended during its token refresh.');
+  }
+  const refreshToken = await loadRefreshToken();
+  const tokens = await exchangeRefreshToken(scope.serverUrl, refreshToken).finally(
+    requireSameSession,
+  );
   // Another browser tab may have signed a different user in and replaced the cookie.
   requireSignedIn({ ...scope, userId: decodeAccessToken(tokens.access_token).userId });
   return storeTokens(tokens);
@@ -56,6 +68,10 @@ export async function getAccessToken(scope: SessionScope): Promise<string> {
   requireSignedIn(scope);
   if (accessToken && accessToken.expiresAtMs - Date.now() > REFRESH_MARGIN_MS)
     return accessToken.value;
-  pendingRefresh ??= refreshAccessToken(scope).finally(() => (pendingRefresh = null));
-  return (await pendingRefresh).value;
+  const refresh = (pendingRefresh ??= refreshAccessToken(scope));
+  try {
+    return (await refresh).value;
+  } finally {
+    if (pendingRefresh === refresh) pendingRefresh = null;
+  }
 }

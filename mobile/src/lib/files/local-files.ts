@@ -1,4 +1,4 @@
-import { UPLOAD_FIELD_NAME } from '@deskfolk/contract';
+import { ApiError, ERROR_STATUSES, type ErrorCode, UPLOAD_FIELD_NAME } from '@deskfolk/contract';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileStoreName, LocalFileEntry, UploadRequest } from './local-file-types';
@@ -37,6 +37,15 @@ export async function deleteLocalFile(store: FileStoreName, key: string): Promis
   }
 }
 
+const DOWNLOAD_ERROR_CODES: ErrorCode[] = ['unauthenticated', 'permission_denied', 'not_found'];
+
+/** The native downloader discards an error's body and reports the status only in its message. */
+function throwDownloadError(error: unknown): never {
+  const status = Number(/response has status:? (\d+)/.exec(String(error))?.[1]);
+  const code = DOWNLOAD_ERROR_CODES.find((candidate) => ERROR_STATUSES[candidate] === status);
+  throw code ? new ApiError(code, String(error), status) : error;
+}
+
 export async function downloadToCache(
   key: string,
   url: string,
@@ -47,7 +56,7 @@ export async function downloadToCache(
     url,
     new File(openDirectory('transfers'), `${key}.part`),
     { headers, idempotent: true },
-  );
+  ).catch(throwDownloadError);
   await downloaded.move(new File(openDirectory('cache'), key), { overwrite: true });
 }
 
@@ -64,7 +73,7 @@ export async function sendMultipart(
   uri: string,
   { url, method, headers, fields, signal, onProgress }: UploadRequest,
 ): Promise<string> {
-  const { body } = await new File(uri).upload(url, {
+  const { body, status } = await new File(uri).upload(url, {
     httpMethod: method,
     uploadType: UploadType.MULTIPART,
     fieldName: UPLOAD_FIELD_NAME,
@@ -75,6 +84,9 @@ export async function sendMultipart(
     sessionType: 'foreground',
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
   });
+  // A proxy's 413 has no problem body. Unless it counts as a refusal, the outbox retries forever.
+  if (status === ERROR_STATUSES.payload_too_large && !body.includes('file_too_large'))
+    throw new ApiError('payload_too_large', 'The upload was refused with status 413.', status);
   return body;
 }
 

@@ -10,10 +10,10 @@ import { attempt, omit } from 'es-toolkit';
 import { create } from 'zustand';
 import { sendAuthorized } from '../api';
 import { invalidateAreas } from '../query/client';
-import type { SessionScope } from '../session';
+import { getSessionScope, isSameUser, type SessionScope } from '../session';
 import { buildFileCacheKey, evictCachedFiles } from './file-cache';
 import type { UploadRequest } from './local-file-types';
-import { downloadToCache, findLocalFileUri, sendMultipart } from './local-files';
+import { deleteLocalFile, downloadToCache, findLocalFileUri, sendMultipart } from './local-files';
 
 /** The progress of each running upload, from 0 to 1, by file id. */
 export const useUploadProgress = create<Record<string, number>>(() => ({}));
@@ -89,6 +89,8 @@ export async function downloadOnce(
     await sendAuthorized(scope, (options) =>
       downloadToCache(key, url, buildHeaders(options)).catch(throwAsApiError),
     );
+    // A sign-out during the download wiped the cache before this file was in it.
+    if (!isSameUser(scope, getSessionScope())) await deleteLocalFile('cache', key);
     await evictCachedFiles();
   }
   const uri = await findLocalFileUri('cache', key);

@@ -53,7 +53,11 @@ async function rebaseLaterEdits(sent: OutboxItem, version: number): Promise<void
   const laterEdits = listCurrentItems().filter(
     (item) => item.queuedAt > sent.queuedAt && getRecordId(item) === getRecordId(sent),
   );
-  for (const item of laterEdits) await saveOutboxItem(replaceBaseVersion(item, version));
+  for (const item of laterEdits) {
+    const baseVersion = readRecordRequest(item).body?.baseVersion;
+    if (baseVersion !== undefined && baseVersion < version)
+      await saveOutboxItem(replaceBaseVersion(item, version));
+  }
 }
 
 async function sendMessageItem({

@@ -71,15 +71,20 @@ export async function fetchOlderMessages(
   chatId: string,
   before: number,
 ): Promise<void> {
-  const { items } = await callApi(scope, 'listMessages', {
+  const { items, lastChangeSeq } = await callApi(scope, 'listMessages', {
     params: { id: chatId },
     query: { before },
   });
-  queryClient.setQueryData<ChatHistory>(buildHistoryKey(scope, chatId), (history) =>
-    history?.messages[0]?.seq === before
-      ? { ...history, messages: mergeMessages(history.messages, items) }
-      : undefined,
-  );
+  const history = getCachedHistory(scope, chatId);
+  if (history?.messages[0]?.seq !== before) return;
+
+  // Changes to these messages were skipped while the page loaded, so they are fetched again.
+  const queryKey = buildHistoryKey(scope, chatId);
+  queryClient.setQueryData<ChatHistory>(queryKey, {
+    messages: mergeMessages(history.messages, items),
+    lastChangeSeq: Math.min(history.lastChangeSeq, lastChangeSeq),
+  });
+  if (lastChangeSeq < history.lastChangeSeq) await refetchQueries({ queryKey });
 }
 
 /** Applies a message from the socket. One that is out of sequence triggers a catch-up instead. */

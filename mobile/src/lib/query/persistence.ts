@@ -50,10 +50,19 @@ async function deleteEntry(queryHash: string): Promise<void> {
   await AsyncStorage.removeItem(KEY_PREFIX + queryHash);
 }
 
-/** Evicts the oldest entries from storage, and from memory unless a screen shows them. */
+function isObserved(queryHash: string): boolean {
+  return Boolean(queryClient.getQueryCache().get(queryHash)?.getObserversCount());
+}
+
+/**
+ * Evicts the oldest entries. Those that a screen uses, such as the portal list that an offline
+ * launch needs, leave storage last and stay in memory.
+ */
 export async function evictCache(maxTotalBytes: number): Promise<void> {
   let totalBytes = sum([...storedSizes.values()]);
-  for (const [queryHash, byteCount] of storedSizes) {
+  if (totalBytes <= maxTotalBytes) return;
+  const entries = sortBy([...storedSizes], [([queryHash]) => Number(isObserved(queryHash))]);
+  for (const [queryHash, byteCount] of entries) {
     if (totalBytes <= maxTotalBytes) return;
     totalBytes -= byteCount;
     await deleteEntry(queryHash);
