@@ -17,6 +17,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** Tells apart buttons that share a label, for screen readers. */
+  accessibleName?: string;
   onPress(): unknown;
   variant?: keyof typeof VARIANTS;
   icon?: IconProps['name'];
@@ -29,6 +31,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName,
   onPress,
   variant = 'primary',
   icon,
@@ -42,7 +45,7 @@ export function Button({
   const isLink = variant === 'link';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName ?? label}
       onPress={onPress}
       disabled={isDisabled || isBusy}
       style={isFlexible ? { flex: 1 } : undefined}

@@ -3,7 +3,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDictation } from '@/hooks/use-dictation';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { LIMITS } from '@deskfolk/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { Box, Divider, Inline } from './Box';
@@ -11,6 +11,7 @@ import { FieldError } from './Field';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { PermissionNotice } from './PermissionNotice';
+import { useFocusState } from './use-focus-state';
 
 interface DockProps {
   placeholder: string;
@@ -41,6 +42,7 @@ export function Dock({
 }: DockProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { borderColor, focusHandlers } = useFocusState();
   const [hasDictated, setHasDictated] = useState(false);
   const dictation = useDictation(text, (dictatedText) => {
     setHasDictated(true);
@@ -56,10 +58,16 @@ export function Dock({
     onChangeText(newText);
   }
 
+  const latestText = useRef(text);
+  useEffect(() => {
+    latestText.current = text;
+  }, [text]);
+
   const [sendText, isSending] = useAction(async () => {
     if (!hasContent || excessLength > 0) return;
     await onSend({ text: text.trim(), voice: hasDictated });
-    changeText('');
+    // Text that was typed during `onSend` belongs to the next message.
+    changeText(latestText.current.replace(text, ''));
   });
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
@@ -94,13 +102,14 @@ export function Dock({
           paddingLeft={onAttach ? 'xs' : 'lg'}
           borderRadius="dock"
           borderWidth={SIZES.hairline}
-          borderColor="border"
+          borderColor={borderColor}
           backgroundColor="fill"
         >
           {onAttach && (
             <IconButton icon="add" variant="plain" label={t('chats.attach')} onPress={onAttach} />
           )}
           <Input
+            {...focusHandlers}
             multiline
             label={placeholder}
             placeholder={dictation.isListening ? t('dictation.listening') : placeholder}

@@ -1,8 +1,8 @@
 import { SIZES } from '@/constants/theme';
-import { useState } from 'react';
 import { Box } from './Box';
 import { Input, type InputProps } from './Input';
 import { Eyebrow, SupportingText, Text } from './Text';
+import { useFocusState } from './use-focus-state';
 
 export function FieldError({ message }: { message: string | null | undefined }) {
   if (!message) return null;
@@ -19,8 +19,7 @@ export function Field({
   hint,
   ...props
 }: InputProps & { error?: string | null; hint?: string }) {
-  const [isFocused, setIsFocused] = useState(false);
-  const borderColor = isFocused ? 'ink' : 'border';
+  const { borderColor, focusHandlers } = useFocusState();
   return (
     <Box gap="sm">
       <Eyebrow>{props.label}</Eyebrow>
@@ -34,8 +33,7 @@ export function Field({
       >
         <Input
           {...props}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...focusHandlers}
           style={props.multiline && { minHeight: SIZES.textAreaMinHeight }}
         />
       </Box>

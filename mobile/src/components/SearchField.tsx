@@ -6,6 +6,7 @@ import { Inline } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import { useFocusState } from './use-focus-state';
 
 const DEBOUNCE_MS = 200;
 
@@ -19,6 +20,7 @@ export function SearchField({
 }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const { borderColor, focusHandlers } = useFocusState();
   useEffect(() => {
     const timer = setTimeout(() => onSearch(text.trim() || undefined), DEBOUNCE_MS);
     return () => clearTimeout(timer);
@@ -32,11 +34,12 @@ export function SearchField({
       paddingLeft="md"
       borderRadius="field"
       borderWidth={SIZES.hairline}
-      borderColor="border"
+      borderColor={borderColor}
       backgroundColor="wash"
     >
       <Icon name="search-outline" color="muted" />
       <Input
+        {...focusHandlers}
         label={label}
         placeholder={label}
         value={text}

@@ -12,6 +12,7 @@ import { Box } from '../Box';
 import { Button } from '../Button';
 import { FieldError } from '../Field';
 import { Screen } from '../Screen';
+import { useBrowserExitGuard } from './use-browser-exit-guard';
 
 function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
     });
     if (shouldDiscard) navigation.dispatch(data.action);
   });
+  useBrowserExitGuard(hasUnsavedChanges);
 }
 
 interface EditorScreenProps<Values extends FieldValues> {

@@ -42,6 +42,10 @@ function DeviceRow({ session }: { session: Session }) {
           variant="danger"
           isSmall
           label={t('account.signOut')}
+          accessibleName={joinDetails(
+            t('account.signOut'),
+            session.isCurrent ? t('account.thisDevice') : name,
+          )}
           onPress={session.isCurrent ? confirmAndSignOut : signDeviceOut}
         />
       }

@@ -52,6 +52,13 @@ function useFirstUnreadSeq(chat: Chat, isChatOutdated: boolean): number | null {
   return seq ?? null;
 }
 
+/** Every value that `oldestSeq` has had since the chat opened. */
+function usePageStartSeqs(oldestSeq: number | undefined): number[] {
+  const [seqs, setSeqs] = useState<number[]>([]);
+  if (oldestSeq !== undefined && !seqs.includes(oldestSeq)) setSeqs([...seqs, oldestSeq]);
+  return seqs;
+}
+
 export function ChatScreen() {
   const chatId = useIdParam();
   const chatQuery = useChat(chatId);
@@ -85,12 +92,14 @@ function Conversation({
   const runs = useChatRuns(chat.id, messages[0]?.createdAt);
   const queuedMessages = useQueuedMessages(chat.id);
   const firstUnreadSeq = useFirstUnreadSeq(chat, isChatOutdated);
+  const pageStartSeqs = usePageStartSeqs(messages[0]?.seq);
   useReadReceipt(chat, isChatOutdated ? undefined : messages.at(-1)?.seq);
   const items = buildTimelineItems({
     messages,
     runs,
     queuedMessages,
     firstUnreadSeq,
+    pageStartSeqs,
     projectId: chat.projectId,
   });
 

@@ -17,6 +17,8 @@ interface TimelineSource {
   queuedMessages: QueuedMessageItem[];
   /** The message above which the "New" line stands. */
   firstUnreadSeq: number | null;
+  /** Messages that keep their author line when older ones load, so that the list does not shift. */
+  pageStartSeqs?: number[];
   projectId: string | null;
 }
 
@@ -55,6 +57,7 @@ export function buildTimelineItems({
   runs,
   queuedMessages,
   firstUnreadSeq,
+  pageStartSeqs = [],
   projectId,
 }: TimelineSource): TimelineItem[] {
   const runsByMessageId = groupBy(runs, (run) => run.messageId);
@@ -69,8 +72,9 @@ export function buildTimelineItems({
     if (startsDay)
       items.push({ key: `day:${message.id}`, type: 'day', instant: message.createdAt });
     if (message.seq === firstUnreadSeq) items.push({ key: 'unread', type: 'unread' });
+    const previousItem = pageStartSeqs.includes(message.seq) ? undefined : items.at(-1);
     items.push(
-      buildMessageItem(message, items.at(-1), projectId),
+      buildMessageItem(message, previousItem, projectId),
       ...buildRunItems(runsByMessageId[message.id] ?? []),
     );
   });

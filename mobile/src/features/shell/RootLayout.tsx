@@ -12,6 +12,8 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AccountSync } from './AccountSync';
@@ -72,7 +74,16 @@ function RootNavigator() {
   );
 }
 
+/** A screen reader chooses its voice by the document's language. */
+function useDocumentLanguage(): void {
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+}
+
 export function RootLayout() {
+  useDocumentLanguage();
   if (!useAppRestored()) return null;
   return (
     <GestureHandlerRootView>

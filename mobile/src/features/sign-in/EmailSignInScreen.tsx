@@ -5,6 +5,7 @@ import { describeError } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 import { emailSchema } from '@deskfolk/contract';
 import { Redirect } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodePrompt } from './CodePrompt';
@@ -16,6 +17,9 @@ export function EmailSignInScreen() {
   const [email, setEmail] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [attempt, setAttempt] = useState<LoginAttempt | null>(null);
+  const isSignedIn = useSession((session) => session.userId !== '');
+  // The system's back gesture returns from the code to the address, as the Back button does.
+  usePreventRemove(attempt !== null && !isSignedIn, () => setAttempt(null));
 
   const [sendCode, isSending] = useAction(async () => {
     const { data: address } = emailSchema.safeParse(email);

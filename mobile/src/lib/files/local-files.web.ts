@@ -1,4 +1,11 @@
-import { isRasterImage, parseApiError, PDF_MIME_TYPE, UPLOAD_FIELD_NAME } from '@deskfolk/contract';
+import {
+  ApiError,
+  ERROR_STATUSES,
+  isRasterImage,
+  parseApiError,
+  PDF_MIME_TYPE,
+  UPLOAD_FIELD_NAME,
+} from '@deskfolk/contract';
 import { memoize } from 'es-toolkit';
 import * as indexedDb from 'idb-keyval';
 import type { FileStoreName, LocalFileEntry, UploadRequest } from './local-file-types';
@@ -92,7 +99,15 @@ export async function sendMultipart(
     request.open(method, url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
-    request.onload = () => resolve(request.responseText);
+    request.onload = () => {
+      const { status, responseText } = request;
+      // A proxy's 413 has no problem body, and must still count as a refusal.
+      if (status === ERROR_STATUSES.payload_too_large && !responseText.includes('file_too_large'))
+        reject(
+          new ApiError('payload_too_large', 'The upload was refused with status 413.', status),
+        );
+      else resolve(responseText);
+    };
     request.onerror = request.onabort = (event) =>
       reject(new Error(`The upload ended with "${event.type}".`));
     signal?.addEventListener('abort', () => request.abort());
