@@ -7,12 +7,12 @@ import { storeMessage } from '../query/chat-history';
 import { invalidateAreas } from '../query/client';
 import { getSessionScope, isSameScope } from '../session';
 import { emitEvent, isOffline } from '../socket';
-import type { QueuedMessage } from './items';
 import {
   findNextSendable,
   getRecordId,
   type Operation,
   type OutboxItem,
+  type QueuedMessage,
   readRecordRequest,
   replaceBaseVersion,
 } from './items';

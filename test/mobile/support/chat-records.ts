@@ -1,0 +1,115 @@
+import type { Agent, AgentAction, AgentRun, Chat, Message } from '@deskfolk/contract';
+import { NOW, portal, project, user } from './records';
+
+export const agent: Agent = {
+  id: 'agt_scout',
+  portalId: portal.id,
+  name: 'Scout',
+  description: 'Plans work',
+  instructions: '',
+  scopes: ['tasks.write'],
+  enabled: true,
+  effectiveScopes: ['tasks.read', 'tasks.write'],
+};
+
+export const teamChat: Chat = {
+  id: 'cht_team',
+  portalId: portal.id,
+  kind: 'team',
+  title: 'Studio',
+  memberIds: [user.id],
+  agentId: null,
+  projectId: null,
+  lastMessageAt: NOW,
+  projectName: null,
+  isDirect: false,
+  isGeneral: false,
+  lastMessage: null,
+  lastReadSeq: 0,
+  unreadCount: 0,
+  isAwaitingApproval: false,
+  canEdit: true,
+  canRemoveMembers: true,
+};
+
+export const agentChat: Chat = {
+  ...teamChat,
+  id: 'cht_agent',
+  kind: 'agent',
+  title: agent.name,
+  agentId: agent.id,
+};
+
+export const requestMessage: Message = {
+  id: 'msg_request',
+  chatId: agentChat.id,
+  authorId: user.id,
+  authorKind: 'user',
+  text: 'Plan my week',
+  attachmentIds: [],
+  voice: false,
+  createdAt: NOW,
+  editedAt: null,
+  deletedAt: null,
+  seq: 1,
+  changeSeq: 1,
+  clientId: null,
+  runId: null,
+  card: null,
+};
+
+export const action: AgentAction = {
+  id: 'act_task',
+  runId: 'run_plan',
+  stepIndex: 0,
+  type: 'tasks.write',
+  tool: 'create_task',
+  target: project.id,
+  payload: {},
+  preview: {
+    operation: 'create',
+    targetType: 'task',
+    title: 'Book the caterer',
+    before: null,
+    after: {
+      title: 'Book the caterer',
+      projectId: project.id,
+      description: '',
+      assigneeId: null,
+      dueDate: null,
+      status: 'todo',
+      priority: 'normal',
+    },
+    names: { [project.id]: project.name },
+    clashes: [],
+    arguments: [],
+    isUndoable: true,
+  },
+  status: 'proposed',
+  reason: null,
+  isAutomatic: false,
+  isEdited: false,
+  createdAt: NOW,
+  decidedAt: null,
+  undoneAt: null,
+};
+
+export const run: AgentRun = {
+  id: action.runId,
+  agentId: agent.id,
+  chatId: agentChat.id,
+  projectId: null,
+  requestedBy: user.id,
+  messageId: requestMessage.id,
+  request: requestMessage.text,
+  prompt: '',
+  status: 'awaiting_approval',
+  resultText: null,
+  error: null,
+  errorCode: null,
+  startedAt: NOW,
+  finishedAt: null,
+  revision: 1,
+  steps: [],
+  actions: [action],
+};
