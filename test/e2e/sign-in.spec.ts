@@ -78,6 +78,13 @@ test('an invitation link leads a new person through their name to a request', as
   ]);
 });
 
+test('a QR code’s address opened in a browser asks before it signs in', async ({ app, mira }) => {
+  await app.page.goto((await mira.callRoute('createQrCode')).url);
+  await app.expectText('Sign in here?');
+  await app.pressButton('Sign in');
+  await app.expectText(mira.email);
+});
+
 test('the operator’s link signs a person in', async ({ app, page, server, admin }) => {
   const output = await server.runOperatorCommand('sign-in-link', '--email', admin.email);
   await page.goto(output.split('\n').at(-1));
