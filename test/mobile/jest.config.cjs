@@ -47,6 +47,6 @@ module.exports = {
     defineProject('ios', ['platform', 'screens', 'logic']),
     defineProject('android', ['platform']),
   ],
-  // With a cold cache, the first render also transforms the whole app.
+  // With a cold cache, the first render also transforms the modules that load lazily.
   testTimeout: 180_000,
 };

@@ -7,7 +7,7 @@ import { selectPortal, useSession } from '@/lib/session';
 import { useToast } from '@/lib/toast';
 import { MINUTE_MS } from '@deskfolk/contract';
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { Alert, Dimensions } from 'react-native';
 import { mockFileTransfers } from './file-transfers';
@@ -16,6 +16,10 @@ import { portal, SERVER_URL } from './records';
 import { issueTokens } from './server-routes';
 
 export const ROUTES_DIRECTORY = path.join(__dirname, '../../../mobile/src/app');
+
+// With a cold cache this transforms the whole app, which must not count against a test's timeout.
+const routeContext = getMockContext(ROUTES_DIRECTORY);
+for (const key of routeContext.keys()) routeContext(key);
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const MAX_CHAINED_REQUESTS = 8;
