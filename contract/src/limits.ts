@@ -31,7 +31,9 @@ export const LIMITS = {
   contactFieldsPerPerson: 12,
   reminderMinutes: 7 * 24 * 60,
   requestTimeoutMs: 15 * SECOND_MS,
+  notificationTtlMs: 90 * DAY_MS,
 
+  actionPayloadDepth: 32,
   actionsPerStep: 25,
   stepsPerRun: 12,
   sourcesPerResult: 50,

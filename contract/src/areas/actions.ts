@@ -52,13 +52,24 @@ export const agentActionSchema = z.object({
 export type AgentAction = z.infer<typeof agentActionSchema>;
 export type ActionReason = NonNullable<AgentAction['reason']>;
 
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}
+
+// `JSON.parse` accepts nesting on which `JSON.stringify` overflows the stack.
+const editedPayloadSchema = payloadSchema.refine(
+  (payload) => isWithinDepth(payload, LIMITS.actionPayloadDepth),
+  `Expected at most ${LIMITS.actionPayloadDepth} levels of nesting`,
+);
+
 /** A payload in an edit is merged over the proposed one. */
-export const actionEditSchema = z.object({ payload: payloadSchema });
+export const actionEditSchema = z.object({ payload: editedPayloadSchema });
 
 const actionDecisionSchema = z.object({
   actionId: idSchema,
   decision: z.enum(['approve', 'reject']),
-  payload: payloadSchema.optional(),
+  payload: editedPayloadSchema.optional(),
 });
 export type ActionDecision = z.infer<typeof actionDecisionSchema>;
 
