@@ -1,53 +1,57 @@
-import { MINUTE_MS, SECOND_MS } from '@deskfolk/contract';
-import { getRequestListener } from '@hono/node-server';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { createHttpApp } from './http/http-app';
+import { createListener } from './http/listener';
+import { createMetricsApp, createRequestHistogram } from './http/metrics';
 import { startSchedule } from './jobs/schedule';
 import { startWorkers } from './jobs/workers';
 import type { Dependencies } from './lib/context';
-import { getErrorMessage, StartupError } from './lib/errors';
+import { prepareFilesDirectory } from './modules/system/readiness';
 import { openContext } from './open-context';
-
-const REQUEST_DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
-// Node's default of five minutes is too short for the largest upload on a slow mobile network.
-const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
 /** Assembles and starts a server from the dependencies that an entry point passes in. */
 export async function startServer(dependencies: Dependencies) {
-  const { HOST, PORT } = dependencies.settings;
+  const { FILES_DIR, HOST, PORT, METRICS_HOST, METRICS_PORT } = dependencies.settings;
+  await prepareFilesDirectory(FILES_DIR);
   const { app, realtime, closeContext } = await openContext(dependencies);
 
-  const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
-    getRequestListener(createHttpApp(app).fetch),
-  );
-  realtime.attachServer(httpServer);
-  await once(httpServer.listen(PORT, HOST), 'listening').catch(async (error: unknown) => {
-    await closeContext();
-    throw new StartupError(`HOST, PORT: cannot listen (${getErrorMessage(error)})`);
-  });
+  const requestHistogram = createRequestHistogram();
+  const publicListener = createListener(createHttpApp(app, requestHistogram).fetch);
+  const io = realtime.attachServer(publicListener.httpServer);
+  const listeners = [publicListener];
 
+  async function bindPorts() {
+    const port = await publicListener.bindPort(HOST, PORT, 'HOST, PORT');
+    if (METRICS_PORT === undefined) return { port };
+
+    const metricsApp = createMetricsApp(app, requestHistogram, () => io.engine.clientsCount);
+    const metricsListener = createListener(metricsApp.fetch);
+    listeners.push(metricsListener);
+    const settingNames = 'METRICS_HOST, METRICS_PORT';
+    const metricsPort = await metricsListener.bindPort(METRICS_HOST, METRICS_PORT, settingNames);
+    return { port, metricsPort };
+  }
+
+  async function closeListeners(): Promise<void> {
+    const drains = listeners.map((listener) => listener.drainRequests());
+    realtime.closeConnections();
+    await Promise.all(drains);
+  }
+
+  const ports = await bindPorts().catch(async (error: unknown) => {
+    await closeListeners();
+    await closeContext();
+    throw error;
+  });
   const stopWorkers = await startWorkers(app);
   const schedule = startSchedule(app, realtime);
 
-  async function drainRequests(): Promise<void> {
-    const closed = once(httpServer.close(), 'close');
-    realtime.closeConnections();
-    const timer = setTimeout(() => httpServer.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
-    await closed;
-    clearTimeout(timer);
-  }
-
   return {
     app,
-    port: (httpServer.address() as AddressInfo).port,
+    ...ports,
     executePeriodicTasks: schedule.executeAllTasks,
     async stop(): Promise<void> {
-      await Promise.all([drainRequests(), schedule.stop(), stopWorkers()]);
+      await Promise.all([closeListeners(), schedule.stop(), stopWorkers()]);
       await closeContext();
     },
   };

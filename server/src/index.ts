@@ -5,7 +5,12 @@ import { createProductionDependencies, exitWithError } from './production';
 async function serveUntilSignal(): Promise<void> {
   const server = await startServer(createProductionDependencies('info'));
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  server.app.logger.info({ port: server.port }, 'Deskfolk is listening');
+  // graphile-worker does not await the query that releases a job. It rejects if the database is down.
+  process.on('unhandledRejection', (error) =>
+    server.app.logger.error({ err: error }, 'Unhandled promise rejection'),
+  );
+  const { port, metricsPort } = server;
+  server.app.logger.info({ port, metricsPort }, 'Deskfolk is listening');
   await stopSignal;
   await server.stop();
   process.exit(0);

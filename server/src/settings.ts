@@ -7,6 +7,9 @@ const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const countSchema = z.coerce.number().int().positive();
 
+const hostSchema = z.string().default('127.0.0.1');
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const listSchema = z
   .string()
   .default('')
@@ -29,8 +32,10 @@ function isSecureOrigin(value: string): boolean {
 const settingsSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-    HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: hostSchema,
+    PORT: portSchema.default(3000),
+    METRICS_HOST: hostSchema,
+    METRICS_PORT: portSchema.optional(),
     PUBLIC_URL: z
       .url({ protocol: /^https?$/, abort: true })
       .refine(isSecureOrigin, 'must be an https:// URL, or an http:// URL on loopback')

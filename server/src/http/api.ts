@@ -47,9 +47,11 @@ export function createApi(app: AppContext) {
       api.on(route.method, route.path, limitBodySize);
     api.on(route.method, route.path, async (http) => {
       http.header('Cache-Control', 'no-store');
+      http.status(route.status ?? 200);
       const response = await dispatchRoute(app, route, handler, http);
-      if (route.responseFormat === 'binary') return response as Response;
-      return route.status === 204 ? http.body(null, 204) : http.json(response, route.status ?? 200);
+      // `newResponse` adds the headers that middleware has set, such as X-Request-Id.
+      if (response instanceof Response) return http.newResponse(response.body, response);
+      return route.status === 204 ? http.body(null) : http.json(response);
     });
   }
 

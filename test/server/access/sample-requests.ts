@@ -59,6 +59,7 @@ export function buildSampleRequests(records, serverUrl) {
 
   return {
     getHealth: ['public'],
+    getReadiness: ['public'],
     requestLoginCode: ['public', { body: { email, codeChallenge: 'a'.repeat(43) } }],
     logIn: ['public', { body: { ...loginForm, code: '000000', code_verifier: 'verifier' } }],
     refreshTokens: ['public', { body: { grant_type: 'refresh_token' } }],

@@ -5,7 +5,7 @@ import {
   type TokenResponse,
 } from '@deskfolk/contract';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
-import proxyAddress from 'proxy-addr';
+import { getClientNetwork } from '../../http/client-network';
 import type { Handlers, HttpContext } from '../../http/handlers';
 import type { AppContext } from '../../lib/context';
 import { AppError } from '../../lib/errors';
@@ -34,10 +34,6 @@ function deliverTokens(
   return { ...response, refresh_token: undefined };
 }
 
-function getClientIp(app: AppContext, http: HttpContext): string {
-  return proxyAddress(http.env.incoming, app.settings.TRUSTED_PROXIES);
-}
-
 async function guardSignIn(app: AppContext, http: HttpContext): Promise<void> {
   // SameSite does not stop a form on another site from setting the cookie to its own account.
   if (http.req.header('sec-fetch-site') === 'cross-site') {
@@ -46,14 +42,14 @@ async function guardSignIn(app: AppContext, http: HttpContext): Promise<void> {
       'Sec-Fetch-Site must not be "cross-site" for a sign-in.',
     );
   }
-  await app.rateLimits.signInRequests.consumePoint(getClientIp(app, http));
+  await app.rateLimits.signInRequests.consumePoint(getClientNetwork(app, http));
 }
 
 export const authHandlers: Handlers<typeof authRoutes> = {
   async requestLoginCode(app, { body }, http) {
     await guardSignIn(app, http);
-    // The key includes the IP address, so that a stranger cannot use up the owner's allowance.
-    await app.rateLimits.codeRequests.consumePoint(`${body.email} ${getClientIp(app, http)}`);
+    // The key includes the network, so that a stranger cannot use up the owner's allowance.
+    await app.rateLimits.codeRequests.consumePoint(`${body.email} ${getClientNetwork(app, http)}`);
     return requestLoginCode(app, body);
   },
 
