@@ -1,1 +1,3 @@
-export { InvitationScreen as default } from '@/features/portals/InvitationScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('InvitationScreen');

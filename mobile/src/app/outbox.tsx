@@ -1,1 +1,3 @@
-export { OutboxScreen as default } from '@/features/outbox/OutboxScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('OutboxScreen');

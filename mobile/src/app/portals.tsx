@@ -1,1 +1,3 @@
-export { PortalSelectScreen as default } from '@/features/portals/PortalSelectScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('PortalSelectScreen');

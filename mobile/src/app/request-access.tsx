@@ -1,1 +1,3 @@
-export { RequestAccessScreen as default } from '@/features/portals/RequestAccessScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('RequestAccessScreen');

@@ -1,26 +1,26 @@
 import { OPACITIES } from '@/constants/theme';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Platform } from 'react-native';
 import { Box } from './Box';
 import { Icon } from './Icon';
 
 const PULSE_DURATION_MS = 1100;
 
 export function Pulse({ children }: { children: ReactNode }) {
-  const opacity = useSharedValue(1);
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    opacity.set(
-      withRepeat(withTiming(OPACITIES.disabled, { duration: PULSE_DURATION_MS }), -1, true),
-    );
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_DURATION_MS,
+        useNativeDriver: Platform.OS !== 'web',
+      });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(OPACITIES.disabled), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
   }, [opacity]);
-  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={style}>{children}</Animated.View>;
+  return <Animated.View style={{ opacity }}>{children}</Animated.View>;
 }
 
 export function Loader() {

@@ -1,15 +1,27 @@
+import { mapValues } from 'es-toolkit';
 import type { ColorName } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { Box } from './Box';
 
-/** A person (the circle) and an agent (the rounded square) at one desk. */
+const GRID_SIZE = 44;
+
+/** A person (the circle) and an agent (the rounded square) at one desk, in grid units. */
+const SHAPES = {
+  person: { left: 2, top: 7, width: 18, height: 18, borderRadius: 9 },
+  agent: { left: 24, top: 7, width: 18, height: 18, borderRadius: 5 },
+  desk: { left: 0, top: 29, width: 44, height: 8, borderRadius: 4 },
+};
+
 export function Mark({ size, color }: { size: number; color: ColorName }) {
-  const fill = usePalette()[color];
   return (
-    <Svg width={size} height={size} viewBox="0 0 44 44" aria-hidden>
-      <Circle cx={11} cy={16} r={9} fill={fill} />
-      <Rect x={24} y={7} width={18} height={18} rx={5} fill={fill} />
-      <Rect x={0} y={29} width={44} height={8} rx={4} fill={fill} />
-    </Svg>
+    <Box width={size} height={size} aria-hidden>
+      {Object.entries(SHAPES).map(([name, shape]) => (
+        <Box
+          key={name}
+          position="absolute"
+          backgroundColor={color}
+          {...mapValues(shape, (units) => (units * size) / GRID_SIZE)}
+        />
+      ))}
+    </Box>
   );
 }

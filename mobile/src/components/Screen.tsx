@@ -3,10 +3,10 @@ import type { QueryState } from '@/hooks/use-route-query';
 import { goBack } from '@/lib/navigation';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, ContentColumn, Divider } from './Box';
 import { ConnectionStrip } from './ConnectionStrip';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { QueryFallback } from './QueryView';
 import { TopBar, type TopBarProps } from './TopBar';
 

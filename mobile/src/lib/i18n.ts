@@ -1,11 +1,10 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
 import type { ErrorCode, TransportErrorCode } from '@deskfolk/contract';
 import { ApiError, type Locale, localeSchema } from '@deskfolk/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
-import 'intl-pluralrules';
+import './polyfills';
 import { initReactI18next } from 'react-i18next';
 
 declare module 'i18next' {

@@ -58,7 +58,7 @@ export const requestMessage: Message = {
   card: null,
 };
 
-export const action: AgentAction = {
+const action: AgentAction = {
   id: 'act_task',
   runId: 'run_plan',
   stepIndex: 0,

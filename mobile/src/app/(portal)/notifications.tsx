@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/notifications/InboxScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('InboxScreen');

@@ -1,1 +1,3 @@
-export { WidgetsScreen as default } from '@/features/home/WidgetsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('WidgetsScreen');

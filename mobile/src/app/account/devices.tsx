@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/features/account/DevicesScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('DevicesScreen');

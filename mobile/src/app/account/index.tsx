@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/account/AccountScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('AccountScreen');

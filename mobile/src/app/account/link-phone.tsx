@@ -1,1 +1,3 @@
-export { LinkPhoneScreen as default } from '@/features/account/LinkPhoneScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('LinkPhoneScreen');

@@ -1,1 +1,3 @@
-export { NameEditorScreen as default } from '@/features/account/NameEditorScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NameEditorScreen');

@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/features/sign-in/ScanScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ScanScreen');

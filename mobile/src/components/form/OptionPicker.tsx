@@ -1,6 +1,7 @@
 import { getFontStyle, SIZES, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { Picker } from '@react-native-picker/picker';
+import { Platform } from 'react-native';
 import type { ChoiceProps } from '../SegmentedControl';
 
 /** The platform's picker: a dropdown on Android and the web, a wheel on iOS. */
@@ -14,7 +15,8 @@ export function OptionPicker<Value>({
   const palette = usePalette();
   return (
     <Picker
-      aria-label={label}
+      // The native pickers read only the older of the two label props.
+      {...(Platform.OS === 'web' ? { 'aria-label': label } : { accessibilityLabel: label })}
       mode="dropdown"
       selectedValue={String(value)}
       onValueChange={(_key, index) => onChange(options[index] as Value)}

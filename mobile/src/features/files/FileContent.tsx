@@ -18,6 +18,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { PageViewer, type PageViewerProps, PdfViewer } from './viewers';
+import { showErrorToast } from '@/lib/toast';
 
 /** Online, a short-lived link. Offline, the copy that was saved when the file was last opened. */
 async function loadPreviewSource(
@@ -25,16 +26,19 @@ async function loadPreviewSource(
   id: string,
   options: PreviewOptions,
 ): Promise<PageViewerProps['source']> {
-  const savedUri = await downloadOnce(scope, { routeName: 'getFilePreview', id, query: options });
+  const loadSavedCopy = () =>
+    downloadOnce(scope, { routeName: 'getFilePreview', id, query: options });
   try {
     const { previewUrl } = await callApi(scope, 'createFileLinks', {
       params: { id },
       body: options,
     });
+    // The copy is saved while the reader already has the page.
+    loadSavedCopy().catch(showErrorToast);
     return { uri: scope.serverUrl + previewUrl };
   } catch (error) {
     if (isAccessError(error)) throw error;
-    return { html: await readFileText(savedUri) };
+    return { html: await readFileText(await loadSavedCopy()) };
   }
 }
 

@@ -19,7 +19,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDepartments } from './queries';
 
-export function PersonRow({ person }: { person: User }) {
+function PersonRow({ person }: { person: User }) {
   return (
     <Row
       leading={<MemberAvatar id={person.id} />}

@@ -1,15 +1,20 @@
+import { Box } from '@/components/Box';
 import { Empty } from '@/components/Empty';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ReminderScheduler } from '@/features/calendar/ReminderScheduler';
 import { InAppNotices } from '@/features/notifications/InAppNotices';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { usePortal, usePortals } from '@/hooks/use-portal';
 import { ServicesContext } from '@/lib/services';
 import { selectPortal } from '@/lib/session';
 import type { Permission } from '@deskfolk/contract';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import { Fragment, useContext } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SideRail } from './SideRail';
 
 /** A screen whose permission is missing cannot be opened, not even by a link. */
 const SCREEN_NAMES_BY_PERMISSION: [Permission, string[]][] = [
@@ -34,7 +39,23 @@ const SCREEN_NAMES_BY_PERMISSION: [Permission, string[]][] = [
   ['admin', ['admin']],
 ];
 
+function PortalStack({ permissions }: { permissions: Permission[] }) {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      {SCREEN_NAMES_BY_PERMISSION.map(([permission, names]) => (
+        <Stack.Protected key={permission} guard={permissions.includes(permission)}>
+          {names.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
 export function PortalLayout() {
+  const isWide = useIsWide();
   const { t } = useTranslation();
   const portals = usePortals();
   const portal = usePortal();
@@ -51,21 +72,19 @@ export function PortalLayout() {
   }
   return (
     // The key discards all screen state of the previous portal.
-    <Fragment key={portal.id}>
+    <GestureHandlerRootView key={portal.id}>
       {notifier && <InAppNotices notifier={notifier} />}
       {notifier && portal.permissions.includes('calendar.read') && (
         <ReminderScheduler notifier={notifier} />
       )}
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        {SCREEN_NAMES_BY_PERMISSION.map(([permission, names]) => (
-          <Stack.Protected key={permission} guard={portal.permissions.includes(permission)}>
-            {names.map((name) => (
-              <Stack.Screen key={name} name={name} />
-            ))}
-          </Stack.Protected>
-        ))}
-      </Stack>
-    </Fragment>
+      <BottomSheetModalProvider>
+        <Box flex={1} flexDirection="row" backgroundColor="page">
+          {isWide && <SideRail />}
+          <Box flex={1}>
+            <PortalStack permissions={portal.permissions} />
+          </Box>
+        </Box>
+      </BottomSheetModalProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -1,42 +1,18 @@
 import { ConfirmationHost } from '@/components/ConfirmationHost';
+import { KeyboardProvider } from '@/components/keyboard';
 import { ToastHost } from '@/components/ToastHost';
-import { tamaguiConfig } from '@/constants/tamagui-config';
-import { usePalette, useThemeName } from '@/hooks/use-palette';
 import { FIXED_SERVER_URL } from '@/lib/auth/device';
 import { queryClient } from '@/lib/query/client';
 import { useSession } from '@/lib/session';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { TamaguiProvider } from '@tamagui/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect } from 'react';
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AccountSync } from './AccountSync';
+import { AppTheme } from './AppTheme';
 import { RealtimeSync } from './RealtimeSync';
 import { useAppRestored } from './use-app-restored';
-
-function AppTheme({ children }: { children: ReactNode }) {
-  const themeName = useThemeName();
-  const { page } = usePalette();
-  const navigationTheme = themeName === 'dark' ? DarkTheme : DefaultTheme;
-  useEffect(() => void setBackgroundColorAsync(page), [page]);
-
-  return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-      <ThemeProvider
-        value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: page } }}
-      >
-        <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
-        {children}
-      </ThemeProvider>
-    </TamaguiProvider>
-  );
-}
 
 /** When a guard closes, the router moves to the first screen that is still open. */
 function RootNavigator() {
@@ -86,18 +62,15 @@ export function RootLayout() {
   useDocumentLanguage();
   if (!useAppRestored()) return null;
   return (
-    <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <KeyboardProvider>
-          <AppTheme>
-            <BottomSheetModalProvider>
-              <RootNavigator />
-            </BottomSheetModalProvider>
-            <ToastHost />
-            <ConfirmationHost />
-          </AppTheme>
-        </KeyboardProvider>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <QueryClientProvider client={queryClient}>
+      <KeyboardProvider>
+        <AppTheme>
+          <RootNavigator />
+
+          <ToastHost />
+          <ConfirmationHost />
+        </AppTheme>
+      </KeyboardProvider>
+    </QueryClientProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { loadScreens } from '@/features/screen-loader';
 import { FIXED_SERVER_URL } from '@/lib/auth/device';
 import { useDrafts } from '@/lib/drafts';
 import { loadOutbox } from '@/lib/outbox/store';
@@ -34,9 +35,14 @@ function selectLinkedPortal(): void {
   if (portalId && getSessionScope().userId) selectPortal(portalId);
 }
 
+async function restoreSession(): Promise<void> {
+  await useSession.persist.rehydrate();
+  if (getSessionScope().userId) await loadScreens();
+}
+
 async function restoreStoredState(presetServerUrl = ''): Promise<void> {
   const results = await Promise.allSettled([
-    useSession.persist.rehydrate(),
+    restoreSession(),
     usePreferences.persist.rehydrate(),
     useDrafts.persist.rehydrate(),
     loadOutbox(),

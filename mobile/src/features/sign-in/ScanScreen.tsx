@@ -12,15 +12,23 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet } from 'react-native';
-import { CameraView, useCameraPermissions } from './qr-camera';
+import { CameraView, useCameraPermissions } from 'expo-camera';
 import { redeemSignInLink } from './redeem-link';
 import { parseSignInLink } from './server-address';
+import { useMutation } from '@tanstack/react-query';
+import { prepareQrDecoder } from './qr-decoder';
 
 function Scanner() {
   const { t } = useTranslation();
   const [error, setError] = useState<string | null>(null);
   // The camera reports a code many times a second for as long as it is in view.
   const lastScannedText = useRef<string | null>(null);
+
+  const { mutate: prepareDecoder, isSuccess: isDecoderReady } = useMutation({
+    mutationFn: prepareQrDecoder,
+    onError: () => setError(t('errors.unreachable')),
+  });
+  useEffect(() => prepareDecoder(), [prepareDecoder]);
 
   const [handleScan, isRedeeming] = useAction((text: string) => {
     if (text === lastScannedText.current) return;
@@ -35,6 +43,7 @@ function Scanner() {
 
   function restartScanning(): void {
     lastScannedText.current = null;
+    if (!isDecoderReady) prepareDecoder();
     setError(null);
   }
 
@@ -52,7 +61,7 @@ function Scanner() {
         <CameraView
           style={StyleSheet.absoluteFill}
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={({ data }) => handleScan(data)}
+          onBarcodeScanned={isDecoderReady ? ({ data }) => handleScan(data) : undefined}
           onMountError={() => setError(t('signIn.cameraFailed'))}
         />
       </Box>

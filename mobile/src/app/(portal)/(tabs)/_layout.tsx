@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '@/features/shell/TabsLayout';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('TabsLayout');

@@ -1,1 +1,3 @@
-export { CalendarScreen as default } from '@/features/calendar/CalendarScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('CalendarScreen');

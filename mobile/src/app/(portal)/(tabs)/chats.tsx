@@ -1,1 +1,3 @@
-export { ChatsScreen as default } from '@/features/chats/ChatsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ChatsScreen');

@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/home/HomeScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('HomeScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/features/shell/MoreScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('MoreScreen');

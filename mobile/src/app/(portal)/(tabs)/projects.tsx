@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '@/features/projects/ProjectsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ProjectsScreen');

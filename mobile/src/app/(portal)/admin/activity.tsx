@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '@/features/admin/ActivityScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ActivityScreen');

@@ -1,1 +1,3 @@
-export { AdminScreen as default } from '@/features/admin/AdminScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('AdminScreen');

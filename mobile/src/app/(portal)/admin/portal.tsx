@@ -1,1 +1,3 @@
-export { PortalEditorScreen as default } from '@/features/admin/PortalScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('PortalEditorScreen');

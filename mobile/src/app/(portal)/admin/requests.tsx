@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '@/features/admin/RequestsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('RequestsScreen');

@@ -1,1 +1,3 @@
-export { SectionsScreen as default } from '@/features/admin/PortalScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('SectionsScreen');

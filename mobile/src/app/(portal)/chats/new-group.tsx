@@ -1,1 +1,3 @@
-export { NewGroupScreen as default } from '@/features/chats/ChatEditorScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewGroupScreen');

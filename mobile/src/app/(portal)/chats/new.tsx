@@ -1,1 +1,3 @@
-export { NewChatScreen as default } from '@/features/chats/NewChatScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewChatScreen');

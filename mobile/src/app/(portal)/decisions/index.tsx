@@ -1,1 +1,3 @@
-export { DecisionsScreen as default } from '@/features/decisions/DecisionsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('DecisionsScreen');

@@ -1,1 +1,3 @@
-export { NewDecisionScreen as default } from '@/features/decisions/DecisionEditorScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewDecisionScreen');

@@ -1,1 +1,3 @@
-export { NewEventScreen as default } from '@/features/calendar/EventScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewEventScreen');

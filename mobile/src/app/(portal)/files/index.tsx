@@ -1,1 +1,3 @@
-export { FilesScreen as default } from '@/features/files/FilesScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('FilesScreen');

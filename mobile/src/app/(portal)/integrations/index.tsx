@@ -1,1 +1,3 @@
-export { IntegrationsScreen as default } from '@/features/integrations/IntegrationsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('IntegrationsScreen');

@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '@/features/people/PersonScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('PersonScreen');

@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '@/features/people/PeopleScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('PeopleScreen');

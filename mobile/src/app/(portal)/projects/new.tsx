@@ -1,1 +1,3 @@
-export { NewProjectScreen as default } from '@/features/projects/ProjectEditorScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewProjectScreen');

@@ -1,1 +1,3 @@
-export { ResultScreen as default } from '@/features/results/ResultScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ResultScreen');

@@ -1,1 +1,3 @@
-export { RunsScreen as default } from '@/features/runs/RunsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('RunsScreen');

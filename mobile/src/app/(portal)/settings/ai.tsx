@@ -1,1 +1,3 @@
-export { AiSettingsScreen as default } from '@/features/settings/AiSettingsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('AiSettingsScreen');

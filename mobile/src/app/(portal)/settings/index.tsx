@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/features/settings/NotificationSettingsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NotificationSettingsScreen');

@@ -1,1 +1,3 @@
-export { TaskScreen as default } from '@/features/tasks/TaskScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('TaskScreen');

@@ -1,1 +1,3 @@
-export { MyTasksScreen as default } from '@/features/tasks/MyTasksScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('MyTasksScreen');

@@ -1,1 +1,3 @@
-export { AgentsScreen as default } from '@/features/admin/AgentScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('AgentsScreen');

@@ -1,1 +1,3 @@
-export { NewAgentScreen as default } from '@/features/admin/AgentScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewAgentScreen');

@@ -1,1 +1,3 @@
-export { DepartmentsScreen as default } from '@/features/admin/DepartmentScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('DepartmentsScreen');

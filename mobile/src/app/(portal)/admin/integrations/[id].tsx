@@ -1,1 +1,3 @@
-export { IntegrationScreen as default } from '@/features/integrations/IntegrationScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('IntegrationScreen');

@@ -1,1 +1,3 @@
-export { NewIntegrationScreen as default } from '@/features/integrations/NewIntegrationScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('NewIntegrationScreen');

@@ -1,1 +1,3 @@
-export { MemberEditorScreen as default } from '@/features/admin/MemberEditorScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('MemberEditorScreen');

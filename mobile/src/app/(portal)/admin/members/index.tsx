@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/features/admin/MembersScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('MembersScreen');

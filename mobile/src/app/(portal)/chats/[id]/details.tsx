@@ -1,1 +1,3 @@
-export { ChatDetailsScreen as default } from '@/features/chats/ChatDetailsScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ChatDetailsScreen');

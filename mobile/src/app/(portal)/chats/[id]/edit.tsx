@@ -1,1 +1,3 @@
-export { ChatEditorScreen as default } from '@/features/chats/ChatEditorScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ChatEditorScreen');

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/chats/ChatScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ChatScreen');

@@ -1,1 +1,3 @@
-export { DecisionScreen as default } from '@/features/decisions/DecisionScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('DecisionScreen');

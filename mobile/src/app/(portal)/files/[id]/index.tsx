@@ -1,1 +1,3 @@
-export { FileScreen as default } from '@/features/files/FileScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('FileScreen');

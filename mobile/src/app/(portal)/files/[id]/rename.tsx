@@ -1,1 +1,3 @@
-export { FileRenameScreen as default } from '@/features/files/FileRenameScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('FileRenameScreen');

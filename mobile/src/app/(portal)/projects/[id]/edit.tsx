@@ -1,1 +1,3 @@
-export { ProjectEditorScreen as default } from '@/features/projects/ProjectEditorScreens';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ProjectEditorScreen');

@@ -1,1 +1,3 @@
-export { ProjectScreen as default } from '@/features/projects/ProjectScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ProjectScreen');

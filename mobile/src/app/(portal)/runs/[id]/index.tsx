@@ -1,1 +1,3 @@
-export { RunScreen as default } from '@/features/runs/RunScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('RunScreen');

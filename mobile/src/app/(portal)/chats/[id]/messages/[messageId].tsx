@@ -1,1 +1,3 @@
-export { MessageEditorScreen as default } from '@/features/chats/MessageEditorScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('MessageEditorScreen');

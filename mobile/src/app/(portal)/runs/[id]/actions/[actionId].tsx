@@ -1,1 +1,3 @@
-export { ActionEditorScreen as default } from '@/features/runs/ActionEditorScreen';
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ActionEditorScreen');

@@ -1,1 +1,0 @@
-export { CameraView, useCameraPermissions } from 'expo-camera';
