@@ -5,18 +5,16 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 const RETRY_DELAY_MS = 100;
-const RECOVERY_TIMEOUT_MS = 120_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 
 /** Repeats `operation` after a transport failure or a 5xx. A refusal is thrown. */
-async function retryOperation(operation) {
-  const deadline = Date.now() + RECOVERY_TIMEOUT_MS;
+async function retryOperation(signal, operation) {
   for (;;) {
     try {
       return await operation();
     } catch (error) {
       const isRefusal = error.status >= 400 && error.status < 500;
-      if (isRefusal || Date.now() > deadline) throw error;
+      if (isRefusal || signal.aborted) throw error;
       await sleep(RETRY_DELAY_MS);
     }
   }
@@ -36,17 +34,21 @@ export function createRetryingClient(user, serverUrl) {
   socket.on('connect_error', (error) => {
     if (error.data?.status >= 500) setTimeout(() => socket.connect(), RETRY_DELAY_MS);
   });
-  onTestFinished(() => void socket.close());
+  const controller = new AbortController();
+  onTestFinished(() => {
+    controller.abort();
+    socket.close();
+  });
   const receivedTexts = new Set();
   socket.on('message:new', ({ text }) => receivedTexts.add(text));
 
   function callRoute(name, request) {
     const options = { serverUrl, idempotencyKey: randomUUID() };
-    return retryOperation(() => user.callRoute(name, request, options));
+    return retryOperation(controller.signal, () => user.callRoute(name, request, options));
   }
 
   function emitEvent(name, payload) {
-    return retryOperation(async () => {
+    return retryOperation(controller.signal, async () => {
       const { data, error } = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(name, payload);
