@@ -5,8 +5,17 @@ test.use({ viewport: { width: 1280, height: 800 } });
 test('the tabs form a side rail', async ({ app, page, mira }) => {
   await app.openAs(mira);
   const rail = await page.getByRole('tablist').boundingBox();
-  expect(rail.x).toBe(0);
+  const composer = await app.getComposer().boundingBox();
+  expect(rail.x + rail.width).toBeLessThan(composer.x);
   expect(rail.height).toBeGreaterThan(rail.width);
+});
+
+test('the side rail leads from a nested screen to a tab', async ({ app, page, admin }) => {
+  await app.openAs(admin, '/admin');
+  await app.pressRow('Sections');
+  await app.selectTab('Calendar');
+  await expect(page).toHaveURL('/calendar');
+  await expect(app.getButton('New event')).toBeVisible();
 });
 
 test('Enter sends, and Shift+Enter adds a line', async ({ app, page, mira, teamChat }) => {
