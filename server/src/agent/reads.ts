@@ -8,7 +8,10 @@ import type { ReadResult } from './tools/definition';
 
 export type RunReads = Pick<RunRow, 'steps' | 'readRecords'>;
 
-/** Adds a read to the run's timeline, and its records to those that the audience must keep seeing. */
+/**
+ * Adds `records` to those that the audience must keep seeing, and a step that counts the new ones
+ * to the run's timeline. A read of only known records adds no step; one that found nothing does.
+ */
 export function recordRead(
   actor: Actor,
   reads: RunReads,
@@ -16,20 +19,20 @@ export function recordRead(
   records: ReadResult['records'],
 ): RunReads {
   const audienceHash = hashAudience(actor);
-  const readRecords = deduplicateRecords(
-    records.map((record) => ({
+  const readRecords = deduplicateRecords([
+    ...reads.readRecords,
+    ...records.map((record) => ({
       ...record,
       type,
       title: truncateText(record.title, LIMITS.titleLength),
       audienceHash,
     })),
-  );
+  ]);
+  const recordCount = readRecords.length - reads.readRecords.length;
+  if (records.length > 0 && recordCount === 0) return reads;
   return {
-    steps: [
-      ...reads.steps,
-      { type: 'read', recordType: type, recordCount: readRecords.length, at: actor.now },
-    ],
-    readRecords: deduplicateRecords([...reads.readRecords, ...readRecords]),
+    steps: [...reads.steps, { type: 'read', recordType: type, recordCount, at: actor.now }],
+    readRecords,
   };
 }
 

@@ -166,3 +166,22 @@ test('reads appear in the timeline and need no approval', async ({ fixture }) =>
     steps: [{ recordType: 'project' }, { type: 'read', recordType: 'task', recordCount: 1 }],
   });
 });
+
+test('a read step counts only the records that no earlier step read', async ({ fixture }) => {
+  const { id: projectId } = await fixture.createPrivateProject();
+  for (const title of ['Pack', 'Ship', 'Invoice']) await fixture.createTask({ projectId, title });
+  const { steps } = await fixture.runCalls(
+    ['search_tasks', { projectId, search: 'Pack' }],
+    ['search_tasks', { projectId }],
+  );
+  expect(steps.filter((step) => step.recordType === 'task')).toMatchObject([
+    { recordCount: 1 },
+    { recordCount: 2 },
+  ]);
+});
+
+test('a read of only known records adds no step', async ({ fixture }) => {
+  await fixture.createTask();
+  const { steps } = await fixture.runCalls(['search_tasks', {}], ['search_tasks', {}]);
+  expect(steps.map((step) => step.recordType)).toEqual(['project', 'task']);
+});
