@@ -1,17 +1,18 @@
 import { LIMITS } from '@deskfolk/contract';
 import { truncateText } from '../lib/text';
 import { appendMessage } from '../modules/messages/append';
-import { listActions } from '../modules/runs/queries';
 import { classifyRecords, listRunSources } from '../modules/runs/sources';
 import { notifyRunFinished, updateRun } from '../modules/runs/state';
-import type { RunRow } from '../modules/runs/tables';
+import type { ActionRow, RunRow } from '../modules/runs/tables';
 import type { AgentActor } from './run-access';
 
-export async function postAnswer(actor: AgentActor, run: RunRow, text: string): Promise<void> {
-  const { visible } = await classifyRecords(
-    actor,
-    listRunSources(run, await listActions(actor, [run.id])),
-  );
+export async function postAnswer(
+  actor: AgentActor,
+  run: RunRow,
+  text: string,
+  actions: ActionRow[],
+): Promise<void> {
+  const { visible } = await classifyRecords(actor, listRunSources(run, actions));
   await appendMessage(actor, {
     chatId: run.chatId,
     authorId: run.agentId,
@@ -31,7 +32,8 @@ export async function completeRun(
   actor: AgentActor,
   run: RunRow,
   resultText: string,
+  currentActions?: ActionRow[],
 ): Promise<RunRow> {
   await notifyRunFinished(actor, run);
-  return updateRun(actor, run, { status: 'done', resultText });
+  return updateRun(actor, run, { status: 'done', resultText }, currentActions);
 }

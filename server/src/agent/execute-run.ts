@@ -2,8 +2,7 @@ import type { AppContext } from '../lib/context';
 import { type PortalTransaction, runInPortal } from '../lib/database/transaction';
 import type { JobPayload } from '../lib/job-queue';
 import { enqueueDeferredRuns, hasWorkerQuota } from '../modules/runs/limits';
-import { listActions } from '../modules/runs/queries';
-import { failRun, lockRun, updateRun } from '../modules/runs/state';
+import { failRun, listRunActions, lockRun, updateRun } from '../modules/runs/state';
 import type { RunRow } from '../modules/runs/tables';
 import { sendApprovedCall } from './actions/integration-calls';
 import { buildClaim, isClaimable, releaseLease, runWithLease, startLeaseRenewal } from './lease';
@@ -18,21 +17,20 @@ import { createTextStream } from './text-stream';
 import { listOfferedTools } from './tools';
 
 async function loadRequestSource(actor: AgentActor, run: RunRow): Promise<RequestSource> {
-  const actions = run.turns.length > 0 ? await listActions(actor, [run.id]) : [];
+  const actions = await listRunActions(actor, run);
   return { run, actions, tools: await listOfferedTools(actor), timeZone: actor.timeZone };
 }
 
 /** Null if the run has ended, awaits approval, has a live worker or exceeds its requester's quota. */
 async function claimRun(tx: PortalTransaction, runId: string): Promise<RequestSource | null> {
   const run = await lockRun(tx, runId);
-  if (!isClaimable(run, tx.now) || !(await hasWorkerQuota(tx, run.requestedBy))) return null;
+  if (!isClaimable(run, tx.now) || !(await hasWorkerQuota(tx, run))) return null;
   try {
     const access = await verifyRunAccess(tx, run);
     const promptFields = run.prompt ? {} : await buildRunPrompt(access, run);
-    return await loadRequestSource(
-      access.actor,
-      await updateRun(tx, run, { ...promptFields, ...buildClaim(run, tx.now) }),
-    );
+    const source = await loadRequestSource(access.actor, run);
+    const changes = { ...promptFields, ...buildClaim(run, tx.now) };
+    return { ...source, run: await updateRun(tx, run, changes, source.actions) };
   } catch (error) {
     if (!(error instanceof RunFailure)) throw error;
     await failRun(tx, run, error.code, error.message);
@@ -132,7 +130,7 @@ export async function executeRun(
       .catch((error: unknown) =>
         handleInterruption(app, claimed.run, error, controller.signal.aborted),
       );
-    await runInPortal(app, portalId, (tx) => enqueueDeferredRuns(tx, claimed.run.requestedBy));
+    await enqueueDeferredRuns(app, claimed.run);
   } finally {
     app.runControllers.delete(controller);
   }

@@ -1,7 +1,8 @@
 import { type IdKind, isIdOfKind } from '@deskfolk/contract';
 import { and } from 'drizzle-orm';
 import { isAnyOf, selectSubquery } from '../lib/database/conditions';
-import type { Actor } from '../modules/access/actor';
+import { defineQuery, type Placeholders } from '../lib/database/prepared';
+import { type Actor } from '../modules/access/actor';
 import { users } from '../modules/account/tables';
 import { agents } from '../modules/agents/tables';
 import { selectChatTitle } from '../modules/chats/queries';
@@ -21,37 +22,42 @@ export function collectReferencedIds(records: (object | null)[]): string[] {
     .filter((value) => typeof value === 'string');
 }
 
-type NameQuery = (actor: Actor, ids: string[]) => Promise<{ id: string; name: string }[]>;
+type NameLookup = Actor & { ids: string[] };
+type NameQuery = (actor: Actor, lookup: NameLookup) => Promise<{ id: string; name: string }[]>;
 
 const NAME_QUERIES: [IdKind, NameQuery][] = [
   [
     'user',
-    ({ db }, ids) =>
+    defineQuery((db, { ids }: Placeholders<NameLookup>) =>
       db
         .select({ id: users.id, name: users.displayName })
         .from(users)
         .where(isAnyOf(users.id, ids)),
+    ),
   ],
   [
     'agent',
-    ({ db }, ids) =>
+    defineQuery((db, { ids }: Placeholders<NameLookup>) =>
       db.select({ id: agents.id, name: agents.name }).from(agents).where(isAnyOf(agents.id, ids)),
+    ),
   ],
   [
     'project',
-    (actor, ids) =>
-      actor.db
+    defineQuery((db, lookup: Placeholders<NameLookup>) =>
+      db
         .select({ id: projects.id, name: projects.name })
         .from(projects)
-        .where(and(isAnyOf(projects.id, ids), isProjectVisible(actor, projects.id))),
+        .where(and(isAnyOf(projects.id, lookup.ids), isProjectVisible(lookup, projects.id))),
+    ),
   ],
   [
     'chat',
-    (actor, ids) =>
-      actor.db
-        .select({ id: chats.id, name: selectSubquery<string>(selectChatTitle(actor)) })
+    defineQuery((db, lookup: Placeholders<NameLookup>) =>
+      db
+        .select({ id: chats.id, name: selectSubquery<string>(selectChatTitle(lookup)) })
         .from(chats)
-        .where(and(isAnyOf(chats.id, ids), isChatVisible(actor, chats.id))),
+        .where(and(isAnyOf(chats.id, lookup.ids), isChatVisible(lookup, chats.id))),
+    ),
   ],
 ];
 
@@ -61,7 +67,8 @@ export async function resolveNames(actor: Actor, ids: string[]): Promise<Record<
   for (const [kind, queryNames] of NAME_QUERIES) {
     const idsOfKind = ids.filter((id) => isIdOfKind(id, kind));
     if (idsOfKind.length === 0) continue;
-    for (const { id, name } of await queryNames(actor, idsOfKind)) names[id] = name;
+    const lookup = { ...actor, ids: idsOfKind };
+    for (const { id, name } of await queryNames(actor, lookup)) names[id] = name;
   }
   return names;
 }

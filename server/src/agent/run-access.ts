@@ -1,11 +1,20 @@
 import { type Agent, isSectionEnabledFor, type Refusal, type Scope } from '@deskfolk/contract';
+import { eq, sql } from 'drizzle-orm';
+import { defineQuery, type Placeholders } from '../lib/database/prepared';
 import type { PortalTransaction } from '../lib/database/transaction';
-import { AppError } from '../lib/errors';
+import { AppError, requireFound } from '../lib/errors';
 import { computeSha256 } from '../lib/secrets';
-import { type Actor, hasPermission, loadActor, requirePermission } from '../modules/access/actor';
+import {
+  type Actor,
+  buildMemberQuery,
+  createActor,
+  hasPermission,
+  requirePermission,
+} from '../modules/access/actor';
 import { restrictToAudience } from '../modules/access/audience';
-import { getAgent } from '../modules/agents/service';
-import { listActiveChatMembers } from '../modules/chats/membership';
+import { presentAgent } from '../modules/agents/service';
+import { agents } from '../modules/agents/tables';
+import { buildActiveMemberQuery } from '../modules/chats/membership';
 import { classifyRecords } from '../modules/runs/sources';
 import type { RunRow } from '../modules/runs/tables';
 import { RunFailure } from './run-failure';
@@ -20,10 +29,36 @@ export interface RunAccess {
   chatMembers: { id: string; displayName: string }[];
 }
 
+type ChatMembers = Awaited<ReturnType<typeof buildActiveMemberQuery>>;
+
+const selectRunAccess = defineQuery((db, run: Placeholders<RunRow>) => {
+  const member = buildMemberQuery(db, { userId: run.requestedBy }).as('member');
+  const audience = buildActiveMemberQuery(db, run.chatId).as('audience');
+  const chatMembers = sql<ChatMembers>`coalesce(json_agg(json_build_object(
+      'id', ${audience.id}, 'displayName', ${audience.displayName}, 'permissions', ${audience.permissions}
+    ) order by ${audience.id}), '[]')`;
+  return db
+    .select()
+    .from(member)
+    .innerJoin(agents, eq(agents.id, run.agentId))
+    .crossJoin(
+      db
+        .select({ chatMembers: chatMembers.as('chat_members') })
+        .from(audience)
+        .as('chat'),
+    );
+});
+
 /** Computed anew in every transaction of a run, so that a revocation applies at once. */
-export async function loadRunAccess(requester: Actor, run: RunRow): Promise<RunAccess> {
-  const agent = await getAgent(requester, run.agentId);
-  const chatMembers = await listActiveChatMembers(requester, run.chatId);
+export async function loadRunAccess(tx: PortalTransaction, run: RunRow): Promise<RunAccess> {
+  const rows = await selectRunAccess(tx, run);
+  const {
+    member,
+    agents: agentRow,
+    chat: { chatMembers },
+  } = requireFound(rows, `The requester of run ${run.id}`);
+  const requester = createActor(tx, run.requestedBy, member);
+  const agent = presentAgent(requester, agentRow);
   const agentActor: AgentActor = {
     ...requester,
     agentId: agent.id,
@@ -56,9 +91,8 @@ async function requireReadRecordsVisible(actor: Actor, run: RunRow): Promise<voi
 /** Fails the run unless it may still continue with everything that it has read so far. */
 export async function verifyRunAccess(tx: PortalTransaction, run: RunRow): Promise<RunAccess> {
   try {
-    const requester = await loadActor(tx, run.requestedBy);
-    requirePermission(requester, 'agents.use');
-    const access = await loadRunAccess(requester, run);
+    const access = await loadRunAccess(tx, run);
+    requirePermission(access.requester, 'agents.use');
     if (!access.agent.enabled)
       throw new RunFailure('access_changed', `Agent ${run.agentId} is disabled.`);
     if (!access.chatMembers.some((member) => member.id === run.requestedBy)) {

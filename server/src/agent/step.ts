@@ -3,7 +3,7 @@ import { difference, uniq } from 'es-toolkit';
 import { shiftInstant } from '../lib/clock';
 import { createEmitCommand, getMemberRoom } from '../lib/realtime-commands';
 import { notifyUsers } from '../modules/notifications/service';
-import { updateRun } from '../modules/runs/state';
+import { listRunActions, updateRun } from '../modules/runs/state';
 import type { ActionRow, RunRow } from '../modules/runs/tables';
 import { completeRun, postAnswer } from './answer';
 import type { ModelResponse } from './model/read-response';
@@ -47,8 +47,9 @@ export async function applyModelResponse(
 ): Promise<RunRow> {
   const { actor } = access;
   if (calls.length === 0) {
-    await postAnswer(actor, run, text);
-    return completeRun(actor, run, text);
+    const actions = await listRunActions(actor, run);
+    await postAnswer(actor, run, text, actions);
+    return completeRun(actor, run, text, actions);
   }
   if (run.turns.length >= LIMITS.stepsPerRun) {
     throw new RunFailure(

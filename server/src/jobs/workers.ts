@@ -2,7 +2,7 @@ import { SECOND_MS } from '@deskfolk/contract';
 import { run, type TaskList } from 'graphile-worker';
 import { executeRun } from '../agent/execute-run';
 import type { AppContext } from '../lib/context';
-import { createPool } from '../lib/database/connection';
+import { closePool, createPool } from '../lib/database/connection';
 import { getErrorMessage } from '../lib/errors';
 import { createJobLogger, jobPayloadSchemas } from '../lib/job-queue';
 import { mailSchema } from '../lib/mailer';
@@ -14,8 +14,13 @@ const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 
 export async function startWorkers(app: AppContext) {
   const pgPool = createPool(app.settings.DATABASE_URL, POOL_SIZE, app.logger);
-  const startRunner = (concurrency: number, taskList: TaskList) =>
+  const startRunner = (
+    concurrency: number,
+    taskList: TaskList,
+    worker: GraphileConfig.WorkerOptions = {},
+  ) =>
     run({
+      preset: { worker },
       pgPool,
       concurrency,
       taskList,
@@ -24,14 +29,22 @@ export async function startWorkers(app: AppContext) {
       parsedCronItems: [],
     });
 
+  // Without a local queue, every idle worker polls on its own. A crash leaves the prefetched jobs
+  // locked, which only runs tolerate: their sweep adds the jobs again.
+  const localQueue = { size: app.settings.AI_CONCURRENT_RUNS, ttl: SECOND_MS };
+
   // Runs have their own workers, so that a slow model never delays a sign-in code.
   const runners = [
-    await startRunner(app.settings.AI_CONCURRENT_RUNS, {
-      execute_run: (payload) =>
-        executeRun(app, jobPayloadSchemas.execute_run.parse(payload)).catch(
-          rethrowWithoutParameters,
-        ),
-    }),
+    await startRunner(
+      app.settings.AI_CONCURRENT_RUNS,
+      {
+        execute_run: (payload) =>
+          executeRun(app, jobPayloadSchemas.execute_run.parse(payload)).catch(
+            rethrowWithoutParameters,
+          ),
+      },
+      { localQueue },
+    ),
     await startRunner(SHORT_JOB_CONCURRENCY, {
       delete_stored_file: (payload) =>
         deleteStoredFile(app, jobPayloadSchemas.delete_stored_file.parse(payload).storageRef),
@@ -49,7 +62,7 @@ export async function startWorkers(app: AppContext) {
     }, DRAIN_TIMEOUT_MS);
     await Promise.all(runners.map((runner) => runner.stop()));
     clearTimeout(abortTimer);
-    await pgPool.end();
+    await closePool(pgPool, app.logger);
   };
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { Logger as JobLogger } from 'graphile-worker';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { defineQuery, type Placeholders } from './database/prepared';
 import type { Transaction } from './database/transaction';
 import type { Mail } from './mailer';
 
@@ -17,6 +18,13 @@ export type JobPayload<Name extends JobName> = z.infer<(typeof jobPayloadSchemas
 // With graphile-worker's exponential backoff, twelve attempts span about a day.
 const MAX_ATTEMPTS = 12;
 
+const insertJob = defineQuery(
+  (db, job: Placeholders<{ name: JobName; payload: object; jobKey: string | null }>) =>
+    db
+      .select({})
+      .from(sql`enqueue_job(${job.name}, ${job.payload}, ${job.jobKey}, ${MAX_ATTEMPTS})`),
+);
+
 /** Enqueues a job when `tx` commits. A job with the same `jobKey` that has not started is replaced. */
 export async function enqueueJob<Name extends JobName>(
   tx: Transaction,
@@ -24,9 +32,7 @@ export async function enqueueJob<Name extends JobName>(
   payload: JobPayload<Name>,
   jobKey: string | null = null,
 ): Promise<void> {
-  await tx.db.execute(
-    sql`select enqueue_job(${name}, ${JSON.stringify(payload)}, ${jobKey}, ${MAX_ATTEMPTS})`,
-  );
+  await insertJob(tx, { name, payload, jobKey });
 }
 
 /** The payload is encrypted because a mail can hold a sign-in code. */

@@ -2,17 +2,12 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
 import type { Dependencies } from '../lib/context';
-import { createPool } from '../lib/database/connection';
+import { closePool, createPool } from '../lib/database/connection';
 
 // NOTIFY refuses a payload of exactly 8,000 bytes, which is the adapter's default threshold.
 const PAYLOAD_THRESHOLD_BYTES = 7900;
 // A single connection keeps the messages in order.
 const PUBLISH_POOL_SIZE = 1;
-
-/** `pool.end()` discards queued queries. The queue is FIFO, so a new query waits for them. */
-async function flushPool(pool: pg.Pool): Promise<void> {
-  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) await pool.query('select');
-}
 
 /** `onReconnect` runs after a lost connection is replaced. Commands may have been missed by then. */
 export function createPostgresAdapter({ settings, logger }: Dependencies, onReconnect: () => void) {
@@ -47,9 +42,6 @@ export function createPostgresAdapter({ settings, logger }: Dependencies, onReco
     listening: once(listenerEvents, 'listening').then(() => {
       listenerEvents.on('listening', onReconnect);
     }),
-    async close(): Promise<void> {
-      await flushPool(publishPool).catch(logError);
-      await publishPool.end();
-    },
+    close: () => closePool(publishPool, logger),
   };
 }

@@ -6,6 +6,7 @@ import type { AppContext } from '../lib/context';
 import type { RealtimeCommand } from '../lib/realtime-commands';
 import { createPostgresAdapter } from './adapter';
 import { acceptConnections, reconcileRooms } from './connections';
+import { createCommandPublisher } from './publisher';
 import type { SocketServer } from './socket-types';
 
 function applyCommand(app: AppContext, io: SocketServer, command: RealtimeCommand): void {
@@ -56,17 +57,18 @@ export function createRealtime(app: AppContext) {
     commands.forEach((command) => applyCommand(app, io, command));
   io.on('commands', applyCommands);
   acceptConnections(app, io);
+  const { publishCommands, flushCommands } = createCommandPublisher(io);
 
   return {
     listening: fanOut.listening,
     attachServer: (httpServer: HttpServer) => io.attach(httpServer),
 
-    /** Local sockets do not wait for the database, and other servers get one message per commit. */
+    /** Local sockets do not wait for the database. */
     dispatchCommands(allCommands: RealtimeCommand[]): void {
       const commands = removeRedundantCommands(allCommands);
       if (commands.length === 0) return;
       applyCommands(commands);
-      io.serverSideEmit('commands', commands);
+      publishCommands(commands);
     },
 
     async listOccupiedRooms(rooms: string[]): Promise<Set<string>> {
@@ -75,6 +77,7 @@ export function createRealtime(app: AppContext) {
     },
 
     async close(): Promise<void> {
+      flushCommands();
       await io.sockets.adapter.close();
       await fanOut.close();
     },

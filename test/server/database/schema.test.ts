@@ -39,6 +39,21 @@ test('a query without a filter reads only the current portal', async ({ server, 
   ]);
 });
 
+test('the message search view shows only the current portal', async ({ server, portal }) => {
+  const otherPortal = await createTestPortal(server);
+  for (const target of [portal, otherPortal]) {
+    await queryInPortal(
+      server,
+      target,
+      `insert into messages (id, chat_id, seq, change_seq, author_id, author_kind, text, created_at)
+       select portal_id, id, 1, 1, 'usr_1', 'user', 'Hello', now() from chats`,
+    );
+  }
+  expect(await queryInPortal(server, portal, 'select id from searchable_messages')).toEqual([
+    { id: portal.id },
+  ]);
+});
+
 test('a row cannot be inserted into another portal', async ({ server, portal }) => {
   const otherPortal = await createTestPortal(server);
   const statement = `insert into departments (portal_id, id, name) values ('${otherPortal.id}', 'dep_1', 'Sales')`;

@@ -50,11 +50,8 @@ async function applyDecision(
   });
 }
 
-async function continueRun(
-  requester: Actor,
-  run: RunRow,
-  stepActions: ActionRow[],
-): Promise<RunRow> {
+async function continueRun(requester: Actor, run: RunRow, actions: ActionRow[]): Promise<RunRow> {
+  const stepActions = actions.filter((action) => action.stepIndex === run.turns.length - 1);
   if (stepActions.some((action) => action.status === 'proposed'))
     return republishRun(requester, run);
   if (stepActions.every((action) => action.status === 'rejected'))
@@ -62,10 +59,8 @@ async function continueRun(
 
   await clearApprovalNotification(requester, run);
   await enqueueRun(requester, run.id);
-  return updateRun(requester, run, {
-    status: 'running',
-    deadlineAt: computeRunDeadline(requester.now),
-  });
+  const deadlineAt = computeRunDeadline(requester.now);
+  return updateRun(requester, run, { status: 'running', deadlineAt }, actions);
 }
 
 /** The run's row lock serialises simultaneous decisions, so that only the first finds a proposal. */
@@ -74,7 +69,7 @@ export async function decideActions(
   { runId, decisions }: RunDecision,
 ): Promise<AgentRun> {
   const run = await lockOwnRun(requester, runId);
-  const proposedActions = await listActions(requester, [runId]);
+  const proposedActions = await listActions(requester, runId);
   validateDecisions(proposedActions, decisions);
   if (run.deadlineAt <= requester.now) {
     await cancelRun(requester, run, 'expired');
@@ -92,6 +87,5 @@ export async function decideActions(
   }
   for (const scope of refusedScopes) await postRefusal(access, run, scope);
 
-  const stepActions = actions.filter((action) => action.stepIndex === run.turns.length - 1);
-  return presentOwnRun(await continueRun(requester, run, stepActions), actions);
+  return presentOwnRun(await continueRun(requester, run, actions), actions);
 }

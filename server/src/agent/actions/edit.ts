@@ -1,10 +1,10 @@
 import type { AgentAction } from '@deskfolk/contract';
-import { eq } from 'drizzle-orm';
 import { AppError } from '../../lib/errors';
 import type { Actor } from '../../modules/access/actor';
+import { updateActionRow } from '../../modules/runs/action-status';
 import { lockOwnAction } from '../../modules/runs/queries';
 import { republishRun } from '../../modules/runs/state';
-import { type ActionRow, agentActions, type RunRow } from '../../modules/runs/tables';
+import type { ActionRow, RunRow } from '../../modules/runs/tables';
 import { type AgentActor, loadRunAccess } from '../run-access';
 import { getWriteTool } from '../tools';
 import { parseToolInput } from '../tools/arguments';
@@ -59,7 +59,7 @@ export async function applyEdit(
     ? await editIntegrationCall(actor, action, edit)
     : await editWrite(actor, run, action, edit);
   const changes = { ...edited, isEdited: true };
-  await actor.db.update(agentActions).set(changes).where(eq(agentActions.id, action.id));
+  await updateActionRow(actor, action.id, changes);
   return { ...action, ...changes };
 }
 

@@ -1,11 +1,14 @@
 import { removeUnstorableCharacters } from '@deskfolk/contract';
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../lib/context';
 import { type PortalTransaction, runInPortal } from '../../lib/database/transaction';
 import { callMcpTool, type McpCall, type McpCallResult } from '../../modules/integrations/mcp';
-import { recordActionOutcome, UNKNOWN_OUTCOME } from '../../modules/runs/action-status';
+import {
+  recordActionOutcome,
+  UNKNOWN_OUTCOME,
+  updateActionRow,
+} from '../../modules/runs/action-status';
 import { lockRun, republishRun } from '../../modules/runs/state';
-import { type ActionRow, agentActions, type RunRow } from '../../modules/runs/tables';
+import type { ActionRow, RunRow } from '../../modules/runs/tables';
 import { runWithLease } from '../lease';
 import { computeResultByteBudget, truncateWithin } from '../prompt/tokens';
 import { postRefusal } from '../refusal';
@@ -32,7 +35,7 @@ async function claimCall(
     await postRefusal(access, run, action.type);
     return null;
   }
-  await tx.db.update(agentActions).set({ sentAt: tx.now }).where(eq(agentActions.id, action.id));
+  await updateActionRow(tx, action.id, { sentAt: tx.now });
   return {
     encryptedEndpoint: tool.integration.encryptedEndpoint,
     toolName: tool.definition.name,
@@ -53,10 +56,7 @@ async function recordCallResult(
   );
   if (outcome === 'succeeded') {
     // The audit entry was written with the approval.
-    await tx.db
-      .update(agentActions)
-      .set({ status: 'executed', reason: null, detail })
-      .where(eq(agentActions.id, action.id));
+    await updateActionRow(tx, action.id, { status: 'executed', reason: null, detail });
   } else if (outcome === 'failed') {
     await recordActionOutcome(tx, run, action, 'action_failed', {
       status: 'failed',

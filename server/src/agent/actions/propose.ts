@@ -1,7 +1,8 @@
 import { LIMITS } from '@deskfolk/contract';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
-import { AppError, requireFound } from '../../lib/errors';
+import { defineInsert, defineQuery, type Placeholders } from '../../lib/database/prepared';
+import { AppError } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
 import { computeSha256 } from '../../lib/secrets';
 import { type ActionRow, agentActions, type RunRow } from '../../modules/runs/tables';
@@ -37,9 +38,8 @@ function requireStepCapacity(stepActions: ActionRow[], callHash: string, target?
   }
 }
 
-/** Stops a looping model or a retried run from creating the same record twice for one request. */
-async function requireNotYetCreated(actor: AgentActor, callHash: string): Promise<void> {
-  const [earlier] = await actor.db
+const selectEarlierCall = defineQuery((db, { callHash }: Placeholders<{ callHash: string }>) =>
+  db
     .select({ target: agentActions.target, status: agentActions.status })
     .from(agentActions)
     .where(
@@ -48,7 +48,12 @@ async function requireNotYetCreated(actor: AgentActor, callHash: string): Promis
         or(eq(agentActions.status, 'executed'), eq(agentActions.reason, 'unknown_outcome')),
         isNull(agentActions.undoneAt),
       ),
-    );
+    ),
+);
+
+/** Stops a looping model or a retried run from creating the same record twice for one request. */
+async function requireNotYetCreated(actor: AgentActor, callHash: string): Promise<void> {
+  const [earlier] = await selectEarlierCall(actor, { callHash });
   if (!earlier) return;
   throw new AppError(
     'invalid_input',
@@ -58,25 +63,23 @@ async function requireNotYetCreated(actor: AgentActor, callHash: string): Promis
   );
 }
 
-async function insertProposal(
+const insertAction = defineInsert(agentActions);
+
+function insertProposal(
   actor: AgentActor,
   run: RunRow,
   callIndex: number,
   proposal: Proposal,
 ): Promise<ActionRow> {
-  const inserted = await actor.db
-    .insert(agentActions)
-    .values({
-      ...proposal,
-      id: generateId('action'),
-      runId: run.id,
-      stepIndex: run.turns.length,
-      callIndex,
-      status: 'proposed',
-      createdAt: actor.now,
-    })
-    .returning();
-  return requireFound(inserted, 'The inserted action');
+  return insertAction(actor, {
+    ...proposal,
+    id: generateId('action'),
+    runId: run.id,
+    stepIndex: run.turns.length,
+    callIndex,
+    status: 'proposed',
+    createdAt: actor.now,
+  });
 }
 
 /** Stores a write as a proposal, and executes it at once if it needs no approval. */

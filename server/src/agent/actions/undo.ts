@@ -41,7 +41,7 @@ export async function undoStep(
   stepIndex: number,
 ): Promise<UndoReport> {
   const run = await lockOwnRun(requester, runId);
-  const executedActions = (await listActions(requester, [runId])).filter(
+  const executedActions = (await listActions(requester, runId)).filter(
     (action) => action.stepIndex === stepIndex && action.status === 'executed' && !action.undoneAt,
   );
 

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, lte } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { type Actor, hasPermission } from '../../modules/access/actor';
 import { findFiles } from '../../modules/files/queries';
 import { messages } from '../../modules/messages/tables';
@@ -24,14 +25,13 @@ function appendAttachments(
   return `${text}\nAttached files: ${JSON.stringify(attachments)}`;
 }
 
-/** The chat's visible messages, oldest first, ending with the one that started `run`. */
-export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMessage[]> {
+const selectHistory = defineQuery((db, run: Placeholders<RunRow>) => {
   const request = alias(messages, 'request');
-  const requestSeq = actor.db
+  const requestSeq = db
     .select({ seq: request.seq })
     .from(request)
     .where(eq(request.id, run.messageId));
-  const rows = await actor.db
+  return db
     .select({
       authorId: messages.authorId,
       text: messages.text,
@@ -48,6 +48,11 @@ export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMes
     )
     .orderBy(desc(messages.seq))
     .limit(MAX_MESSAGE_COUNT);
+});
+
+/** The chat's visible messages, oldest first, ending with the one that started `run`. */
+export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMessage[]> {
+  const rows = await selectHistory(actor, run);
   if (rows[0]?.id !== run.messageId)
     throw new RunFailure(
       'access_changed',
@@ -71,18 +76,22 @@ export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMes
   });
 }
 
+const selectChatActions = defineQuery((db, { chatId }: Placeholders<{ chatId: string }>) =>
+  db
+    .select({ action: agentActions, requestedBy: agentRuns.requestedBy })
+    .from(agentRuns)
+    .innerJoin(agentActions, eq(agentActions.runId, agentRuns.id))
+    .where(eq(agentRuns.chatId, chatId))
+    .orderBy(desc(agentRuns.startedAt), desc(agentActions.stepIndex), desc(agentActions.callIndex))
+    .limit(MAX_OUTCOME_COUNT),
+);
+
 /**
  * The outcomes of the chat's earlier actions, oldest first. Proposal details belong to their
  * requester, so in a shared chat they appear only for records that everyone in it can see.
  */
 export async function loadEarlierOutcomes(actor: Actor, run: RunRow) {
-  const rows = await actor.db
-    .select({ action: agentActions, requestedBy: agentRuns.requestedBy })
-    .from(agentRuns)
-    .innerJoin(agentActions, eq(agentActions.runId, agentRuns.id))
-    .where(eq(agentRuns.chatId, run.chatId))
-    .orderBy(desc(agentRuns.startedAt), desc(agentActions.stepIndex), desc(agentActions.callIndex))
-    .limit(MAX_OUTCOME_COUNT);
+  const rows = await selectChatActions(actor, run);
 
   const ownActions = rows
     .filter((row) => row.requestedBy === run.requestedBy)

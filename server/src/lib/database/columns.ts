@@ -5,3 +5,5 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+export const searchVector = customType<{ data: string }>({ dataType: () => 'tsvector' });

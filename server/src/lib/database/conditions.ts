@@ -1,8 +1,27 @@
-import { and, type Column, eq, gte, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  eq,
+  gte,
+  lte,
+  type Placeholder,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+
+/**
+ * The subquery hides a placeholder's length from PostgreSQL, which would otherwise plan a prepared
+ * query again for each call.
+ */
+export function bindTextArray(values: readonly string[] | Placeholder): SQL {
+  const parameter = sql`${sql.param(values)}::text[]`;
+  return Array.isArray(values) ? parameter : sql`(select ${parameter})::text[]`;
+}
 
 /** Unlike `inArray`, sends one parameter however many values there are. */
-export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+export function isAnyOf(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
+  return sql`${column} = any(${bindTextArray(values)})`;
 }
 
 /** No condition when the filter `value` is absent. */
@@ -15,10 +34,21 @@ export function filterRange(column: Column, from: string | undefined, to: string
   return and(from ? gte(column, from) : undefined, to ? lte(column, to) : undefined);
 }
 
+/** Requires the condition of every word of `search`. */
+export function filterEachWord(
+  search: string | undefined,
+  matchWord: (word: string) => SQL | undefined,
+) {
+  const words = search?.split(/\s+/).filter(Boolean) ?? [];
+  return and(...words.map(matchWord));
+}
+
 /** Requires every word of `search` in `foldedText`, ignoring case and accents. */
 export function filterWords(foldedText: SQLWrapper, search: string | undefined) {
-  const words = search?.split(/\s+/).filter(Boolean) ?? [];
-  return and(...words.map((word) => sql`strpos(${foldedText}, (select fold_text(${word}))) > 0`));
+  return filterEachWord(
+    search,
+    (word) => sql`strpos(${foldedText}, (select fold_text(${word}))) > 0`,
+  );
 }
 
 /**

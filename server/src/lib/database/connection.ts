@@ -23,6 +23,19 @@ export function createPool(connectionString: string, maxConnections: number, log
   return pool;
 }
 
+/** The queue is FIFO, so a new query waits for the queued ones. */
+async function flushPool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) await pool.query('select');
+}
+
+/** For a pool whose queries nobody awaits. `pool.end()` alone would discard the queued ones. */
+export async function closePool(pool: pg.Pool, logger: Logger): Promise<void> {
+  await flushPool(pool).catch((error: unknown) =>
+    logger.warn({ err: error }, 'Flushing a connection pool failed'),
+  );
+  await pool.end();
+}
+
 export function createQueryBuilder(client: pg.Pool | pg.PoolClient): NodePgDatabase {
   return drizzle({ client, casing: 'snake_case' });
 }

@@ -7,6 +7,7 @@ import { getSqlState } from '../errors';
 import type { RealtimeCommand } from '../realtime-commands';
 import { createQueryBuilder } from './connection';
 import { PORTAL_ID_SETTING, PORTAL_ROLE } from './portal-table';
+import { defineQuery, type Placeholders } from './prepared';
 
 export interface Transaction {
   app: AppContext;
@@ -128,7 +129,11 @@ export async function lockRow(tx: Transaction, idColumn: PgColumn, id: string): 
   );
 }
 
+const selectAdvisoryLock = defineQuery((db, { key }: Placeholders<{ key: string }>) =>
+  db.select({}).from(sql`pg_advisory_xact_lock(hashtextextended(${key}, 0))`),
+);
+
 /** Serialises the transactions that use the same `key`, until this one ends. */
 export async function acquireLock(tx: Transaction, key: string): Promise<void> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  await selectAdvisoryLock(tx, { key });
 }

@@ -29,5 +29,6 @@ export const accessRequests = definePortalTable(
       .on(table.portalId, table.userId)
       .where(sql`status = 'pending'`),
     index('access_requests_user_index').on(table.userId),
+    index('access_requests_created_index').on(table.portalId, table.createdAt),
   ],
 );

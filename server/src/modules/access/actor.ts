@@ -5,7 +5,10 @@ import {
   type Section,
 } from '@deskfolk/contract';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { AppContext } from '../../lib/context';
+import { bindTextArray } from '../../lib/database/conditions';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import {
   type PortalTransaction,
   runInPortal,
@@ -52,8 +55,8 @@ export interface StagedCaller<Member extends Actor = Actor> {
   runFinalTransaction<Result>(operation: (actor: Member) => Promise<Result>): Promise<Result>;
 }
 
-export async function loadActor(tx: PortalTransaction, userId: string): Promise<Actor> {
-  const [member] = await tx.db
+export function buildMemberQuery(db: NodePgDatabase, { userId }: Placeholders<{ userId: string }>) {
+  return db
     .select({
       role: memberships.role,
       permissions: memberships.permissions,
@@ -61,34 +64,46 @@ export async function loadActor(tx: PortalTransaction, userId: string): Promise<
       enabledSections: portals.enabledSections,
       displayName: users.displayName,
       timeZone: users.timeZone,
-      aiSettings: {
-        length: users.length,
-        tone: users.tone,
-        language: users.language,
-        confirmActions: users.confirmActions,
-      },
+      length: users.length,
+      tone: users.tone,
+      language: users.language,
+      confirmActions: users.confirmActions,
     })
     .from(memberships)
     .innerJoin(portals, eq(portals.id, memberships.portalId))
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.userId, userId));
+}
 
+const selectMember = defineQuery(buildMemberQuery);
+type MemberRow = Awaited<ReturnType<typeof selectMember>>[number];
+
+export function createActor(
+  tx: PortalTransaction,
+  userId: string,
+  member: MemberRow | undefined,
+): Actor {
   if (!member) throw new AppError('not_a_member', 'The user is not a member of this portal.');
   if (member.status === 'suspended')
     throw new AppError('membership_suspended', 'The membership is suspended.');
-  const { displayName, timeZone, aiSettings, enabledSections } = member;
+  const { displayName, timeZone, enabledSections, length, tone, language, confirmActions } = member;
   return {
     ...tx,
     userId,
     displayName,
     timeZone,
-    aiSettings,
+    aiSettings: { length, tone, language, confirmActions },
     enabledSections,
     permissions: computeEffectivePermissions(member),
     audienceIds: [],
     agentId: null,
     runChatId: null,
   };
+}
+
+export async function loadActor(tx: PortalTransaction, userId: string): Promise<Actor> {
+  const [member] = await selectMember(tx, { userId });
+  return createActor(tx, userId, member);
 }
 
 export function runAsMember<Result>(
@@ -111,13 +126,16 @@ export function requirePermission(actor: Actor, permission: Permission): void {
   }
 }
 
-/** Applies a one-user visibility rule to the actor and to everyone in its audience. */
+/** An actor, or the placeholders for one in a prepared query. */
+export type Viewer = Actor | Placeholders<Actor>;
+
+/** Applies a one-user visibility rule to the user and to everyone in the audience. */
 export function isVisibleToAll(
-  actor: Actor,
+  { userId, audienceIds }: Viewer,
   isVisibleTo: (userId: SQLWrapper | string) => SQL,
 ): SQL {
-  if (actor.audienceIds.length === 0) return sql`(${isVisibleTo(actor.userId)})`;
-  return sql`((${isVisibleTo(actor.userId)}) and not exists (
-    select 1 from unnest(${sql.param(actor.audienceIds)}::text[]) as audience(viewer_id)
+  if (Array.isArray(audienceIds) && audienceIds.length === 0) return sql`(${isVisibleTo(userId)})`;
+  return sql`((${isVisibleTo(userId)}) and not exists (
+    select 1 from unnest(${bindTextArray(audienceIds)}) as audience(viewer_id)
     where (${isVisibleTo(sql`audience.viewer_id`)}) is not true))`;
 }

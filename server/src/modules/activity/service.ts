@@ -3,18 +3,21 @@ import { and } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import { filterEqual, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
+import { defineInsert } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import type { Actor } from '../access/actor';
 import { activityEntries } from './tables';
 
 type NewEntry = Omit<typeof activityEntries.$inferInsert, 'portalId' | 'createdAt'>;
 
+const insertEntry = defineInsert(activityEntries);
+
 /** The entry's user defaults to the acting one. Operator commands and sweeps have none. */
 export async function recordActivity(
   tx: PortalTransaction & { userId?: string },
   entry: NewEntry,
 ): Promise<void> {
-  await tx.db.insert(activityEntries).values({ userId: tx.userId, ...entry, createdAt: tx.now });
+  await insertEntry(tx, { userId: tx.userId, ...entry, createdAt: tx.now });
 }
 
 export function describePermissionChange(before: Permission[], after: Permission[]) {

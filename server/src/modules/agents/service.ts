@@ -10,6 +10,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { isEmptyObject, uniq } from 'es-toolkit';
 import { buildSinglePage } from '../../lib/database/pagination';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { lockRow } from '../../lib/database/transaction';
 import { AppError, mapUniqueViolation, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
@@ -18,7 +19,7 @@ import { type Actor, hasPermission, requirePermission } from '../access/actor';
 import { describePermissionChange, recordActivity } from '../activity/service';
 import { agents } from './tables';
 
-function presentAgent(actor: Actor, row: typeof agents.$inferSelect): Agent {
+export function presentAgent(actor: Actor, row: typeof agents.$inferSelect): Agent {
   const isUsable = row.enabled && hasPermission(actor, 'agents.use');
   const effectiveScopes = scopeSchema.options.filter(
     (scope) => isUsable && isGranted(row.scopes, scope) && hasPermission(actor, scope),
@@ -37,12 +38,13 @@ export async function listAgents(actor: Actor): Promise<Page<Agent>> {
   return buildSinglePage(rows.map((row) => presentAgent(actor, row)));
 }
 
+const selectAgent = defineQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.select().from(agents).where(eq(agents.id, id)),
+);
+
 export async function getAgent(actor: Actor, id: string): Promise<Agent> {
   requireAgentVisibility(actor);
-  return presentAgent(
-    actor,
-    requireFound(await actor.db.select().from(agents).where(eq(agents.id, id)), `Agent ${id}`),
-  );
+  return presentAgent(actor, requireFound(await selectAgent(actor, { id }), `Agent ${id}`));
 }
 
 export async function requireUsableAgent(actor: Actor, id: string): Promise<void> {

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { shiftInstant } from '../../lib/clock';
 import type { AppContext } from '../../lib/context';
 import { buildSinglePage } from '../../lib/database/pagination';
+import { defineInsert, defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { runInTransaction, type Transaction } from '../../lib/database/transaction';
 import { AppError, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
@@ -32,6 +33,8 @@ function computeIdleDeadline(
   return idleDeadline < session.absoluteExpiresAt ? idleDeadline : session.absoluteExpiresAt;
 }
 
+const insertSession = defineInsert(sessions);
+
 export async function createSession(
   tx: Transaction,
   userId: string,
@@ -51,7 +54,7 @@ export async function createSession(
     expiresAt: computeIdleDeadline(tx.now, { isBrowser, absoluteExpiresAt }),
     absoluteExpiresAt,
   };
-  await tx.db.insert(sessions).values(session);
+  await insertSession(tx, session);
   invalidateRooms(tx, [getAccountRoom(userId)], ['sessions']);
   return issueTokens(tx.app, session);
 }
@@ -74,9 +77,17 @@ export async function endSessions(tx: Transaction, ...conditions: [SQL, ...SQL[]
   return ended;
 }
 
-export async function requireLiveSession(app: AppContext, sessionId: string): Promise<void> {
-  const isLive = and(eq(sessions.id, sessionId), gt(sessions.expiresAt, app.clock.getNow()));
-  if ((await app.database.db.$count(sessions, isLive)) === 0) {
+const selectLiveSession = defineQuery(
+  (db, { id, now }: Placeholders<{ id: string; now: string }>) =>
+    db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(eq(sessions.id, id), gt(sessions.expiresAt, now))),
+);
+
+export async function requireLiveSession(app: AppContext, id: string): Promise<void> {
+  const [session] = await selectLiveSession(app.database, { id, now: app.clock.getNow() });
+  if (!session) {
     throw new AppError('unauthenticated', 'The session has ended.');
   }
 }

@@ -1,6 +1,8 @@
 import { isGranted } from '@deskfolk/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { isAnyOf } from '../../lib/database/conditions';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
 import { getChatRoom, getMemberRoom, invalidateRooms } from '../../lib/realtime-commands';
@@ -20,20 +22,26 @@ export async function listChatRooms(tx: PortalTransaction, userId: string): Prom
   return rows.map(({ chatId }) => getChatRoom(tx.portalId, chatId));
 }
 
-export function listActiveChatMembers(tx: PortalTransaction, chatId: string, userIds?: string[]) {
-  return tx.db
+export function buildActiveMemberQuery(
+  db: NodePgDatabase,
+  chatId: string | Placeholder,
+  condition?: SQL,
+) {
+  return db
     .select({ id: users.id, displayName: users.displayName, permissions: memberships.permissions })
     .from(chatMembers)
     .innerJoin(memberships, eq(memberships.userId, chatMembers.userId))
     .innerJoin(users, eq(users.id, chatMembers.userId))
-    .where(
-      and(
-        eq(chatMembers.chatId, chatId),
-        isActiveMember,
-        userIds && isAnyOf(chatMembers.userId, userIds),
-      ),
-    )
+    .where(and(eq(chatMembers.chatId, chatId), isActiveMember, condition))
     .orderBy(chatMembers.userId);
+}
+
+const selectActiveMembers = defineQuery((db, { chatId }: Placeholders<{ chatId: string }>) =>
+  buildActiveMemberQuery(db, chatId),
+);
+
+export function listActiveChatMembers(tx: PortalTransaction, chatId: string) {
+  return selectActiveMembers(tx, { chatId });
 }
 
 /** New members see the history, and none of it counts as unread. */
@@ -48,9 +56,12 @@ export async function insertChatMembers(
     .values(userIds.map((userId) => ({ chatId: chat.id, userId, lastReadSeq: chat.lastSeq })))
     .onConflictDoNothing();
 
-  const readers = (await listActiveChatMembers(tx, chat.id, userIds)).filter((member) =>
-    isGranted(member.permissions, 'chats.read'),
+  const members = await buildActiveMemberQuery(
+    tx.db,
+    chat.id,
+    isAnyOf(chatMembers.userId, userIds),
   );
+  const readers = members.filter((member) => isGranted(member.permissions, 'chats.read'));
   const chatRoom = getChatRoom(tx.portalId, chat.id);
   tx.commands.push({
     type: 'join',

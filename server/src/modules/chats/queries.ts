@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { filterEqual, filterWords } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import { requireFound } from '../../lib/errors';
-import { type Actor, hasPermission } from '../access/actor';
+import { type Actor, hasPermission, type Viewer } from '../access/actor';
 import { users } from '../account/tables';
 import { agents } from '../agents/tables';
 import { messages } from '../messages/tables';
@@ -17,7 +17,7 @@ import { isChatVisible } from './visibility';
 const NAMES_PER_TITLE = 4;
 
 /** The stored title, or else the agent's name, or else the names of the other members. */
-export function selectChatTitle(actor: Actor) {
+export function selectChatTitle(actor: Viewer) {
   return sql<string>`coalesce(
     ${chats.title},
     (select ${agents.name} from ${agents} where ${agents.id} = ${chats.agentId}),

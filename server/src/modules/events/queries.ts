@@ -5,10 +5,9 @@ import { filterEqual, filterWords, selectSubquery } from '../../lib/database/con
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import { lockRow } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
-import { type Actor, hasPermission, isVisibleToAll } from '../access/actor';
+import { type Actor, hasPermission, isVisibleToAll, type Viewer } from '../access/actor';
 import { findFeedEvent, listFeedEvents } from '../integrations/feed-events';
-import { projects } from '../projects/tables';
-import { isProjectMember } from '../projects/visibility';
+import { projectMembers, projects } from '../projects/tables';
 import { eventAttendees, events } from './tables';
 
 function isAttendee(userId: SQLWrapper | string): SQL {
@@ -16,10 +15,18 @@ function isAttendee(userId: SQLWrapper | string): SQL {
     where ${eventAttendees.eventId} = ${events.id} and ${eventAttendees.userId} = ${userId})`;
 }
 
-export function isEventVisible(actor: Actor): SQL {
+// Unlike an `or` of two conditions, a union lets the planner start from one user's events.
+const eventViewers = sql`(
+  select ${eventAttendees.eventId}, ${eventAttendees.userId} from ${eventAttendees}
+  union all
+  select ${events.id}, ${projectMembers.userId} from ${events}
+  join ${projectMembers} on ${projectMembers.projectId} = ${events.projectId})`;
+
+export function isEventVisible(viewer: Viewer): SQL {
   return isVisibleToAll(
-    actor,
-    (userId) => sql`${isAttendee(userId)} or ${isProjectMember(events.projectId, userId)}`,
+    viewer,
+    (userId) => sql`exists (select 1 from ${eventViewers} as viewers
+      where viewers.event_id = ${events.id} and viewers.user_id = ${userId})`,
   );
 }
 

@@ -4,23 +4,23 @@ import { filterEqual, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import { lockRow } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
-import { type Actor, hasPermission, isVisibleToAll } from '../access/actor';
+import { type Actor, hasPermission, isVisibleToAll, type Viewer } from '../access/actor';
 import { isChatMember } from '../chats/visibility';
 import { projects } from '../projects/tables';
 import { isProjectMember } from '../projects/visibility';
 import { filterNameOrContents } from './search';
 import { files, type FileText, fileTexts } from './tables';
 
-export function isFileVisible(actor: Actor): SQL {
-  const canReadChat = hasPermission(actor, 'chats.read')
-    ? sql`true`
-    : sql`${files.chatId} is not distinct from ${actor.runChatId}`;
+export function isFileVisible(viewer: Viewer): SQL {
+  const canReadChat = sql`(${isAnyOf(sql`'chats.read'`, viewer.permissions)}
+    or ${files.chatId} is not distinct from ${viewer.runChatId})`;
+  const areProjectsEnabled = isAnyOf(sql`'projects'`, viewer.enabledSections);
   return isVisibleToAll(
-    actor,
+    viewer,
     (userId) => sql`case
       when ${files.isPhoto} then false
       when ${files.projectId} is not null
-        then ${actor.enabledSections.includes('projects')} and ${isProjectMember(files.projectId, userId)}
+        then ${areProjectsEnabled} and ${isProjectMember(files.projectId, userId)}
       when ${files.chatId} is not null
         then ${canReadChat} and ${isChatMember(files.chatId, userId)}
           and (${files.messageId} is not null or ${files.uploadedBy} = ${userId})

@@ -1,6 +1,6 @@
-import { and, or, sql, type SQL } from 'drizzle-orm';
+import { or, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { filterWords } from '../../lib/database/conditions';
+import { filterEachWord, filterWords } from '../../lib/database/conditions';
 import { files } from './tables';
 
 // A tsvector holds 1 MB, and folding can triple the size of a word.
@@ -20,13 +20,10 @@ export function buildSearchVector(text: string): SQL {
 
 /** Requires every word of `search` in the name or in the contents. */
 export function filterNameOrContents(search: string | undefined): SQL | undefined {
-  const words = search?.split(/\s+/).filter(Boolean) ?? [];
-  return and(
-    ...words.map((word) =>
-      or(
-        filterWords(files.foldedName, word),
-        sql`${files.id} in (select search_file_ids(${extractVocabulary(word)}))`,
-      ),
+  return filterEachWord(search, (word) =>
+    or(
+      filterWords(files.foldedName, word),
+      sql`${files.id} in (select search_file_ids(${extractVocabulary(word)}))`,
     ),
   );
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, customType, index, integer, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from '../../lib/database/columns';
+import { boolean, index, integer, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, searchVector } from '../../lib/database/columns';
 import { definePortalTable, referenceInPortal } from '../../lib/database/portal-table';
 import type { ParseFailure } from '../../parsing/protocol';
 import { chats } from '../chats/tables';
@@ -45,8 +45,6 @@ export const files = definePortalTable(
 
 export type FileRow = typeof files.$inferSelect;
 export type ReadFailure = ParseFailure | 'unsupported';
-
-const searchVector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** The text that agents read and search matches. Every file but a photo has one row. */
 export const fileTexts = definePortalTable(

@@ -9,7 +9,6 @@ import {
 } from '@deskfolk/contract';
 import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { intersection, isEmptyObject, without } from 'es-toolkit';
-import { filterWords } from '../../lib/database/conditions';
 import { requireAcyclic } from '../../lib/database/hierarchy';
 import { createPaginator } from '../../lib/database/pagination';
 import { requireFound } from '../../lib/errors';
@@ -19,7 +18,7 @@ import { users } from '../account/tables';
 import { describePermissionChange, recordActivity } from '../activity/service';
 import { listChatRooms } from '../chats/membership';
 import { getDepartment } from '../departments/service';
-import { BY_NAME, foldedCardText } from '../people/service';
+import { BY_NAME, filterCardText } from '../people/service';
 import {
   announceAccessChange,
   lockOrganization,
@@ -47,10 +46,7 @@ export async function listMembers(
   query: PageQuery & { search?: string },
 ): Promise<Page<Membership>> {
   const paginator = createPaginator(query, BY_NAME);
-  const rows = await selectMembers(
-    actor,
-    and(filterWords(foldedCardText, query.search), paginator.condition),
-  )
+  const rows = await selectMembers(actor, and(filterCardText(query.search), paginator.condition))
     .orderBy(...paginator.orderBy)
     .limit(paginator.rowLimit);
   return paginator.buildPage(rows);

@@ -1,12 +1,12 @@
 import type { Message, MessageMatch, MessageQuery, MessageSearch, Page } from '@deskfolk/contract';
-import { and, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
-import { filterEqual, filterRange } from '../../lib/database/conditions';
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { filterEqual, filterRange, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import type { Actor } from '../access/actor';
 import { selectChatTitle } from '../chats/queries';
 import { chats } from '../chats/tables';
 import { getChatRow, isChatVisible } from '../chats/visibility';
-import { messages } from './tables';
+import { messages, searchableMessages } from './tables';
 
 function chooseHistoryOrder(query: MessageQuery): SortOrder<Message> {
   const key = query.changedAfter === undefined ? 'seq' : 'changeSeq';
@@ -43,8 +43,52 @@ export async function listMessages(
   return { ...paginator.buildPage(rows), lastChangeSeq };
 }
 
-function selectMatches(actor: Actor, ...conditions: (SQL | undefined)[]) {
-  return actor.db
+const NEWEST_FIRST: SortOrder<Message> = {
+  direction: 'desc',
+  keys: [
+    { column: searchableMessages.createdAt, type: 'instant' },
+    { column: searchableMessages.id, type: 'text' },
+  ],
+  getValues: (message) => [message.createdAt, message.id],
+};
+
+/** Given the ids and not a join, the planner knows how many messages these chats hold. */
+async function listSearchedChatIds(actor: Actor, query: MessageSearch): Promise<string[]> {
+  const rows = await actor.db
+    .select({ id: chats.id })
+    .from(chats)
+    .where(
+      and(
+        isChatVisible(actor, chats.id),
+        filterEqual(chats.id, query.chatId),
+        filterEqual(chats.projectId, query.projectId),
+      ),
+    );
+  return rows.map(({ id }) => id);
+}
+
+export async function searchMessages(
+  actor: Actor,
+  query: MessageSearch,
+): Promise<Page<MessageMatch>> {
+  const filter = and(
+    isAnyOf(searchableMessages.chatId, await listSearchedChatIds(actor, query)),
+    isNull(searchableMessages.deletedAt),
+    sql`${searchableMessages.card} ->> 'type' is distinct from 'refusal'`,
+    query.search
+      ? sql`${searchableMessages.searchVector} @@ build_search_query(${query.search})`
+      : undefined,
+    filterEqual(searchableMessages.authorId, query.authorId),
+    filterRange(searchableMessages.createdAt, query.from, query.to),
+  );
+  const paginator = createPaginator(query, NEWEST_FIRST);
+  const pageIds = actor.db
+    .select({ id: searchableMessages.id })
+    .from(searchableMessages)
+    .where(and(filter, paginator.condition))
+    .orderBy(...paginator.orderBy)
+    .limit(paginator.rowLimit);
+  const rows = await actor.db
     .select({
       ...getTableColumns(messages),
       chatTitle: selectChatTitle(actor).as('chat_title'),
@@ -52,41 +96,10 @@ function selectMatches(actor: Actor, ...conditions: (SQL | undefined)[]) {
     })
     .from(messages)
     .innerJoin(chats, eq(chats.id, messages.chatId))
-    .where(and(isChatVisible(actor, messages.chatId), ...conditions));
-}
-
-const NEWEST_FIRST: SortOrder<Message> = {
-  direction: 'desc',
-  keys: [
-    { column: messages.createdAt, type: 'instant' },
-    { column: messages.id, type: 'text' },
-  ],
-  getValues: (message) => [message.createdAt, message.id],
-};
-
-export async function searchMessages(
-  actor: Actor,
-  query: MessageSearch,
-): Promise<Page<MessageMatch>> {
-  const filter = and(
-    isNull(messages.deletedAt),
-    sql`${messages.card} ->> 'type' is distinct from 'refusal'`,
-    query.search
-      ? sql`${messages.id} in (select search_message_ids(${query.search}, ${actor.userId}))`
-      : undefined,
-    filterEqual(messages.chatId, query.chatId),
-    filterEqual(messages.authorId, query.authorId),
-    filterEqual(chats.projectId, query.projectId),
-    filterRange(messages.createdAt, query.from, query.to),
-  );
-  const paginator = createPaginator(query, NEWEST_FIRST);
-  const rows = await selectMatches(actor, filter, paginator.condition)
-    .orderBy(...paginator.orderBy)
-    .limit(paginator.rowLimit);
+    .where(inArray(messages.id, pageIds))
+    .orderBy(desc(messages.createdAt), desc(messages.id));
   return paginator.buildPage(
     rows,
-    query.includeCount
-      ? await actor.db.$count(selectMatches(actor, filter).as('matches'))
-      : undefined,
+    query.includeCount ? await actor.db.$count(searchableMessages, filter) : undefined,
   );
 }

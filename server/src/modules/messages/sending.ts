@@ -1,6 +1,7 @@
 import { hasMention, type Message, type MessageSend } from '@deskfolk/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { generateId } from '../../lib/ids';
 import { type Actor, hasPermission } from '../access/actor';
 import { listAgents } from '../agents/service';
@@ -43,22 +44,37 @@ async function notifyRecipients(actor: Actor, chat: ChatRow, text: string): Prom
   }
 }
 
+const selectSentMessage = defineQuery(
+  (
+    db,
+    { chatId, authorId, clientId }: Placeholders<Pick<Message, 'chatId' | 'authorId' | 'clientId'>>,
+  ) =>
+    db
+      .select()
+      .from(messages)
+      .where(
+        and(
+          eq(messages.clientId, clientId),
+          eq(messages.authorId, authorId),
+          eq(messages.chatId, chatId),
+        ),
+      ),
+);
+
+const markReadByAuthor = defineQuery((db, { chatId, authorId, seq }: Placeholders<Message>) =>
+  db
+    .update(chatMembers)
+    .set({ lastReadSeq: sql`${seq}` })
+    .where(and(eq(chatMembers.chatId, chatId), eq(chatMembers.userId, authorId))),
+);
+
 /** A resend with the same `clientId` returns the stored message and has no other effect. */
 export async function sendMessage(
   actor: Actor,
   { aiSettings, ...input }: MessageSend,
 ): Promise<Message> {
   const chat = await lockChatRow(actor, input.chatId);
-  const [alreadySent] = await actor.db
-    .select()
-    .from(messages)
-    .where(
-      and(
-        eq(messages.clientId, input.clientId),
-        eq(messages.authorId, actor.userId),
-        eq(messages.chatId, chat.id),
-      ),
-    );
+  const [alreadySent] = await selectSentMessage(actor, { ...input, authorId: actor.userId });
   if (alreadySent) return alreadySent;
   await actor.app.rateLimits.messages.consumePoint(actor.userId);
 
@@ -71,10 +87,7 @@ export async function sendMessage(
     runId: agentId ? runId : null,
   });
   await attachFiles(actor, message);
-  await actor.db
-    .update(chatMembers)
-    .set({ lastReadSeq: message.seq })
-    .where(and(eq(chatMembers.chatId, chat.id), eq(chatMembers.userId, actor.userId)));
+  await markReadByAuthor(actor, message);
   await notifyRecipients(actor, chat, message.text);
 
   if (agentId)

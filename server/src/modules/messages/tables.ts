@@ -1,7 +1,16 @@
 import type { Message, MessageCard } from '@deskfolk/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { instant } from '../../lib/database/columns';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgView,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { instant, searchVector } from '../../lib/database/columns';
 import { definePortalTable, referenceInPortal } from '../../lib/database/portal-table';
 import { chats } from '../chats/tables';
 
@@ -32,6 +41,17 @@ export const messages = definePortalTable(
     uniqueIndex('messages_client_index')
       .on(table.clientId, table.authorId, table.chatId)
       .where(sql`client_id is not null`),
-    index('messages_search_index').using('gin', sql`build_search_vector(text)`),
+    index('messages_created_index').on(table.portalId, table.createdAt),
   ],
 );
+
+/** The current portal's messages, for searching. A migration defines the view and explains it. */
+export const searchableMessages = pgView('searchable_messages', {
+  id: text().notNull(),
+  chatId: text().notNull(),
+  authorId: text().notNull(),
+  card: jsonb().$type<MessageCard>(),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+  searchVector: searchVector().notNull(),
+}).existing();

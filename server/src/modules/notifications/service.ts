@@ -7,9 +7,10 @@ import {
   type NotificationQuery,
   type Page,
 } from '@deskfolk/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { filterEqual, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { generateId } from '../../lib/ids';
 import { createEmitCommand, getMemberRoom, invalidateMembers } from '../../lib/realtime-commands';
@@ -22,14 +23,8 @@ import { notifications } from './tables';
 
 const MAILED_KINDS: NotificationKind[] = ['approval', 'access_request', 'reminder'];
 
-/** Of `userIds`, the active members who may receive `kind` and have not muted it. */
-export async function listRecipients(
-  tx: PortalTransaction,
-  userIds: string[],
-  kind: NotificationKind,
-) {
-  if (userIds.length === 0) return [];
-  const members = await tx.db
+const selectActiveMembers = defineQuery((db, { userIds }: Placeholders<{ userIds: string[] }>) =>
+  db
     .select({
       userId: users.id,
       email: users.email,
@@ -45,13 +40,62 @@ export async function listRecipients(
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(portals, eq(portals.id, memberships.portalId))
-    .where(and(isAnyOf(memberships.userId, userIds), isActiveMember));
+    .where(and(isAnyOf(memberships.userId, userIds), isActiveMember)),
+);
+
+/** Of `userIds`, the active members who may receive `kind` and have not muted it. */
+export async function listRecipients(
+  tx: PortalTransaction,
+  userIds: string[],
+  kind: NotificationKind,
+) {
+  if (userIds.length === 0) return [];
+  const members = await selectActiveMembers(tx, { userIds });
   return members.filter(
     (member) =>
       !member.mutedKinds.includes(kind) &&
       computeEffectivePermissions(member).includes(NOTIFICATION_RULES[kind].permission),
   );
 }
+
+type NotificationBatch = Omit<Notification, 'id' | 'userId' | 'portalId' | 'read'> & {
+  /** These arrays have one item per recipient. */
+  ids: string[];
+  userIds: string[];
+  mailFlags: boolean[];
+};
+
+const upsertNotifications = defineQuery((db, batch: Placeholders<NotificationBatch>) =>
+  db
+    .insert(notifications)
+    .values({
+      id: sql`unnest(${batch.ids}::text[])`,
+      userId: sql`unnest(${batch.userIds}::text[])`,
+      isMailPending: sql`unnest(${batch.mailFlags}::boolean[])`,
+      kind: batch.kind,
+      refType: batch.refType,
+      refId: batch.refId,
+      senderId: batch.senderId,
+      title: batch.title,
+      createdAt: batch.createdAt,
+    })
+    .onConflictDoUpdate({
+      target: [
+        notifications.portalId,
+        notifications.userId,
+        notifications.refId,
+        notifications.kind,
+      ],
+      set: {
+        senderId: sql`excluded.sender_id`,
+        title: sql`excluded.title`,
+        read: false,
+        isMailPending: sql`excluded.is_mail_pending`,
+        createdAt: sql`excluded.created_at`,
+      },
+    })
+    .returning(),
+);
 
 /** The sender is never notified of their own action. */
 export async function notifyUsers(
@@ -66,33 +110,16 @@ export async function notifyUsers(
   );
   if (recipients.length === 0) return;
 
-  const created = await tx.db
-    .insert(notifications)
-    .values(
-      recipients.map(({ userId, mailWhenAway }) => ({
-        ...content,
-        id: generateId('notification'),
-        userId,
-        refType: NOTIFICATION_RULES[content.kind].refType,
-        isMailPending: mailWhenAway && MAILED_KINDS.includes(content.kind),
-        createdAt: tx.now,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [
-        notifications.portalId,
-        notifications.userId,
-        notifications.refId,
-        notifications.kind,
-      ],
-      set: {
-        ...content,
-        read: false,
-        isMailPending: sql`excluded.is_mail_pending`,
-        createdAt: tx.now,
-      },
-    })
-    .returning();
+  const created = await upsertNotifications(tx, {
+    ...content,
+    refType: NOTIFICATION_RULES[content.kind].refType,
+    createdAt: tx.now,
+    ids: recipients.map(() => generateId('notification')),
+    userIds: recipients.map(({ userId }) => userId),
+    mailFlags: recipients.map(
+      ({ mailWhenAway }) => mailWhenAway && MAILED_KINDS.includes(content.kind),
+    ),
+  });
   for (const notification of created) {
     tx.commands.push(
       createEmitCommand(
@@ -104,22 +131,38 @@ export async function notifyUsers(
   }
 }
 
+const deleteMatchingNotifications = defineQuery(
+  (
+    db,
+    {
+      refId,
+      userIds,
+      kind,
+    }: Placeholders<{ refId: string; userIds: string[] | null; kind: string | null }>,
+  ) =>
+    db
+      .delete(notifications)
+      .where(
+        and(
+          eq(notifications.refId, refId),
+          or(isAnyOf(notifications.userId, userIds), sql`${userIds}::text[] is null`),
+          or(eq(notifications.kind, kind), sql`${kind}::text is null`),
+        ),
+      )
+      .returning({ userId: notifications.userId }),
+);
+
 /** Removes notifications that have become obsolete: all about `refId`, or those that `filter` matches. */
 export async function deleteNotifications(
   tx: PortalTransaction,
   refId: string,
   filter: { userIds?: string[]; kind?: NotificationKind } = {},
 ): Promise<void> {
-  const deleted = await tx.db
-    .delete(notifications)
-    .where(
-      and(
-        eq(notifications.refId, refId),
-        filter.userIds && isAnyOf(notifications.userId, filter.userIds),
-        filterEqual(notifications.kind, filter.kind),
-      ),
-    )
-    .returning({ userId: notifications.userId });
+  const deleted = await deleteMatchingNotifications(tx, {
+    refId,
+    userIds: filter.userIds ?? null,
+    kind: filter.kind ?? null,
+  });
   invalidateMembers(
     tx,
     deleted.map(({ userId }) => userId),

@@ -1,6 +1,6 @@
 import type { NameQuery, Page, PeopleQuery, PersonName, User } from '@deskfolk/contract';
-import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
-import { filterEqual, filterWords, isAnyOf } from '../../lib/database/conditions';
+import { and, eq, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { filterEachWord, filterEqual, filterWords, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
 import { requireFound } from '../../lib/errors';
 import type { Actor } from '../access/actor';
@@ -19,7 +19,17 @@ export const BY_NAME: SortOrder<{ foldedName: string; userId: string }> = {
   getValues: (person) => [person.foldedName, person.userId],
 };
 
-export const foldedCardText = sql`concat_ws(' ', ${users.foldedName}, ${memberships.foldedTitle}, ${users.email})`;
+/** Matches names, emails and titles. The subquery lets PostgreSQL filter users before any join. */
+export function filterCardText(search: string | undefined) {
+  return filterEachWord(search, (word) =>
+    or(
+      filterWords(users.foldedName, word),
+      filterWords(users.email, word),
+      sql`${users.id} in (select ${memberships.userId} from ${memberships}
+        where ${filterWords(memberships.foldedTitle, word)})`,
+    ),
+  );
+}
 
 function selectPeople(actor: Actor, condition: SQL | undefined) {
   return actor.db
@@ -79,7 +89,7 @@ export function listPeople(actor: Actor, query: PeopleQuery): Promise<Page<User>
     query,
     and(
       isActiveMember,
-      filterWords(foldedCardText, query.search),
+      filterCardText(query.search),
       filterEqual(memberships.departmentId, query.departmentId),
       filterEqual(memberships.managerId, query.managerId),
       query.withoutDepartment ? isNull(memberships.departmentId) : undefined,

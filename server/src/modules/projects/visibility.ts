@@ -1,8 +1,9 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import { selectSubquery } from '../../lib/database/conditions';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { AppError, requireFound } from '../../lib/errors';
-import { type Actor, isVisibleToAll } from '../access/actor';
+import { type Actor, isVisibleToAll, type Viewer } from '../access/actor';
 import { requireActiveMembers } from '../members/queries';
 import { projectMembers, projects } from './tables';
 
@@ -11,8 +12,8 @@ export function isProjectMember(projectId: SQLWrapper | string, userId: SQLWrapp
     where ${projectMembers.projectId} = ${projectId} and ${projectMembers.userId} = ${userId})`;
 }
 
-export function isProjectVisible(actor: Actor, projectId: SQLWrapper | string): SQL {
-  return isVisibleToAll(actor, (userId) => isProjectMember(projectId, userId));
+export function isProjectVisible(viewer: Viewer, projectId: SQLWrapper | string): SQL {
+  return isVisibleToAll(viewer, (userId) => isProjectMember(projectId, userId));
 }
 
 export const projectMemberIds = selectSubquery<string[]>(
@@ -26,9 +27,8 @@ export function requireActiveProject(project: { id: string; status: string }): v
   }
 }
 
-/** Guards every write to a project's contents. The share lock blocks archiving until the commit. */
-export async function lockWritableProject(actor: Actor, projectId: string) {
-  const rows = await actor.db
+const selectProjectForShare = defineQuery((db, values: Placeholders<Actor & { id: string }>) =>
+  db
     .select({
       id: projects.id,
       name: projects.name,
@@ -36,8 +36,13 @@ export async function lockWritableProject(actor: Actor, projectId: string) {
       memberIds: projectMemberIds,
     })
     .from(projects)
-    .where(and(eq(projects.id, projectId), isProjectVisible(actor, projects.id)))
-    .for('share');
+    .where(and(eq(projects.id, values.id), isProjectVisible(values, projects.id)))
+    .for('share'),
+);
+
+/** Guards every write to a project's contents. The share lock blocks archiving until the commit. */
+export async function lockWritableProject(actor: Actor, projectId: string) {
+  const rows = await selectProjectForShare(actor, { ...actor, id: projectId });
   const project = requireFound(rows, `Project ${projectId}`);
   requireActiveProject(project);
   return project;

@@ -71,7 +71,7 @@ async function prepareSave(actor: Actor, projectId: string, runId: string) {
     .where(and(isAnyOf(memberships.userId, memberIds), isActiveMember));
   const sources = await classifyRecords(
     restrictToAudience(actor, viewers),
-    listRunSources(run, await listActions(actor, [runId])),
+    listRunSources(run, await listActions(actor, runId)),
   );
   return {
     agentId: run.agentId,

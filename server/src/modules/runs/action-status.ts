@@ -1,6 +1,6 @@
 import type { ActivityKind } from '@deskfolk/contract';
-import { eq } from 'drizzle-orm';
 import { without } from 'es-toolkit';
+import { defineUpdate } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { recordActivity } from '../activity/service';
 import { type ActionRow, agentActions, type RunRow } from './tables';
@@ -11,6 +11,8 @@ export const UNKNOWN_OUTCOME = {
   detail: 'The call was sent but no result arrived. It may have taken effect, so do not repeat it.',
 } as const;
 
+export const updateActionRow = defineUpdate(agentActions);
+
 /** Writes an action's outcome and its audit entry, in the caller's transaction. */
 export async function recordActionOutcome(
   tx: PortalTransaction,
@@ -20,7 +22,7 @@ export async function recordActionOutcome(
   changes: Partial<ActionRow>,
 ): Promise<ActionRow> {
   const values = { decidedAt: action.decidedAt ?? tx.now, ...changes };
-  await tx.db.update(agentActions).set(values).where(eq(agentActions.id, action.id));
+  await updateActionRow(tx, action.id, values);
   const updated = { ...action, ...values };
   await recordActivity(tx, {
     kind,

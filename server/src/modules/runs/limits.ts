@@ -1,11 +1,13 @@
 import { HOUR_MS } from '@deskfolk/contract';
-import { and, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
 import { shiftInstant } from '../../lib/clock';
-import { acquireLock, type PortalTransaction } from '../../lib/database/transaction';
+import type { AppContext } from '../../lib/context';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
+import { acquireLock, type PortalTransaction, runInPortal } from '../../lib/database/transaction';
 import { AppError, requireFound } from '../../lib/errors';
 import type { Actor } from '../access/actor';
-import { enqueueRun } from './state';
-import { agentRuns } from './tables';
+import { enqueueRun, hasLiveLease, selectOpenRuns } from './state';
+import { agentRuns, type RunRow } from './tables';
 
 /** One user never occupies more than half of the workers. */
 function getMaxActiveCount(tx: PortalTransaction): number {
@@ -16,21 +18,24 @@ function lockUserRuns(tx: PortalTransaction, userId: string): Promise<void> {
   return acquireLock(tx, `runs:${userId}`);
 }
 
+const countRecentRuns = defineQuery(
+  (db, { userId, since }: Placeholders<{ userId: string; since: string }>) =>
+    db
+      .select({
+        hourlyCount: count(),
+        activeCount: sql<number>`(count(*) filter (where ${agentRuns.status} in ('queued', 'running')))::int`,
+      })
+      .from(agentRuns)
+      .where(and(eq(agentRuns.requestedBy, userId), gt(agentRuns.startedAt, since))),
+);
+
 export async function enforceRunLimits(actor: Actor): Promise<void> {
   const { AI_RUNS_PER_HOUR } = actor.app.settings;
   await lockUserRuns(actor, actor.userId);
-  const counts = await actor.db
-    .select({
-      hourlyCount: count(),
-      activeCount: sql<number>`(count(*) filter (where ${agentRuns.status} in ('queued', 'running')))::int`,
-    })
-    .from(agentRuns)
-    .where(
-      and(
-        eq(agentRuns.requestedBy, actor.userId),
-        gt(agentRuns.startedAt, shiftInstant(actor.now, -HOUR_MS)),
-      ),
-    );
+  const counts = await countRecentRuns(actor, {
+    userId: actor.userId,
+    since: shiftInstant(actor.now, -HOUR_MS),
+  });
   const { hourlyCount, activeCount } = requireFound(counts, 'The run count');
 
   if (hourlyCount >= AI_RUNS_PER_HOUR) {
@@ -47,29 +52,24 @@ export async function enforceRunLimits(actor: Actor): Promise<void> {
   }
 }
 
-function isRunningFor(userId: string): SQL | undefined {
-  return and(
-    eq(agentRuns.requestedBy, userId),
-    eq(agentRuns.status, 'running'),
-    isNull(agentRuns.finishedAt),
-  );
-}
-
 /** An approval is never refused, so resumed runs are limited when a worker claims them. */
-export async function hasWorkerQuota(tx: PortalTransaction, userId: string): Promise<boolean> {
-  await lockUserRuns(tx, userId);
-  const leasedCount = await tx.db.$count(
-    agentRuns,
-    and(isRunningFor(userId), gt(agentRuns.leaseExpiresAt, tx.now)),
-  );
-  return leasedCount < getMaxActiveCount(tx);
+export async function hasWorkerQuota(
+  tx: PortalTransaction,
+  { portalId, requestedBy }: RunRow,
+): Promise<boolean> {
+  await lockUserRuns(tx, requestedBy);
+  const runs = await selectOpenRuns(tx, { portalId, requestedBy, status: 'running' });
+  return runs.filter((run) => hasLiveLease(run, tx.now)).length < getMaxActiveCount(tx);
 }
 
-/** Enqueues the runs that `hasWorkerQuota` left unclaimed. */
-export async function enqueueDeferredRuns(tx: PortalTransaction, userId: string): Promise<void> {
-  const deferredRuns = await tx.db
-    .select({ id: agentRuns.id })
-    .from(agentRuns)
-    .where(and(isRunningFor(userId), isNull(agentRuns.leaseExpiresAt)));
-  for (const run of deferredRuns) await enqueueRun(tx, run.id);
+/** Enqueues the requester's runs that `hasWorkerQuota` left unclaimed. */
+export async function enqueueDeferredRuns(
+  app: AppContext,
+  { portalId, requestedBy }: RunRow,
+): Promise<void> {
+  const runs = await selectOpenRuns(app.database, { portalId, requestedBy, status: 'running' });
+  for (const run of runs) {
+    if (run.leaseExpiresAt === null)
+      await runInPortal(app, portalId, (tx) => enqueueRun(tx, run.id));
+  }
 }

@@ -1,8 +1,10 @@
 import type { AgentRun, Page, RunQuery } from '@deskfolk/contract';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { omit } from 'es-toolkit';
 import { filterEqual, isAnyOf } from '../../lib/database/conditions';
 import { createPaginator, type SortOrder } from '../../lib/database/pagination';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { AppError, requireFound } from '../../lib/errors';
 import { type Actor, requirePermission } from '../access/actor';
@@ -22,12 +24,20 @@ export function presentForeignRun(run: RunSummary): AgentRun {
   return { ...run, request: '', prompt: '', steps: [], actions: [], error: run.errorCode };
 }
 
-export function listActions(tx: PortalTransaction, runIds: string[]): Promise<ActionRow[]> {
-  return tx.db
+function buildActionQuery(db: NodePgDatabase, condition: SQL) {
+  return db
     .select()
     .from(agentActions)
-    .where(isAnyOf(agentActions.runId, runIds))
+    .where(condition)
     .orderBy(agentActions.stepIndex, agentActions.callIndex);
+}
+
+const selectActions = defineQuery((db, { runId }: Placeholders<{ runId: string }>) =>
+  buildActionQuery(db, eq(agentActions.runId, runId)),
+);
+
+export function listActions(tx: PortalTransaction, runId: string): Promise<ActionRow[]> {
+  return selectActions(tx, { runId });
 }
 
 const NEWEST_FIRST: SortOrder<AgentRun> = {
@@ -54,10 +64,8 @@ export async function listRuns(actor: Actor, query: RunQuery): Promise<Page<Agen
     )
     .orderBy(...paginator.orderBy)
     .limit(paginator.rowLimit);
-  const actions = await listActions(
-    actor,
-    rows.map((run) => run.id),
-  );
+  const runIds = rows.map((run) => run.id);
+  const actions = await buildActionQuery(actor.db, isAnyOf(agentActions.runId, runIds));
   return paginator.buildPage(
     rows.map((run) =>
       run.requestedBy === actor.userId ? presentOwnRun(run, actions) : presentForeignRun(run),
@@ -65,18 +73,23 @@ export async function listRuns(actor: Actor, query: RunQuery): Promise<Page<Agen
   );
 }
 
-function selectVisibleRun(actor: Actor, id: string) {
-  return actor.db
+function buildRunQuery(db: NodePgDatabase, values: Placeholders<Actor & { id: string }>) {
+  return db
     .select()
     .from(agentRuns)
-    .where(and(eq(agentRuns.id, id), isChatVisible(actor, agentRuns.chatId)));
+    .where(and(eq(agentRuns.id, values.id), isChatVisible(values, agentRuns.chatId)));
 }
 
+const selectRun = defineQuery(buildRunQuery);
+const selectRunForUpdate = defineQuery((db, values: Placeholders<Actor & { id: string }>) =>
+  buildRunQuery(db, values).for('no key update'),
+);
+
 export async function getRun(actor: Actor, id: string): Promise<AgentRun> {
-  const run = requireFound(await selectVisibleRun(actor, id), `Run ${id}`);
+  const run = requireFound(await selectRun(actor, { ...actor, id }), `Run ${id}`);
   if (run.requestedBy !== actor.userId) return presentForeignRun(run);
   return {
-    ...presentOwnRun(run, await listActions(actor, [id])),
+    ...presentOwnRun(run, await listActions(actor, id)),
     prompt: formatRunPrompt(run.prompt),
   };
 }
@@ -84,7 +97,7 @@ export async function getRun(actor: Actor, id: string): Promise<AgentRun> {
 /** Every change that a user makes to a run or its actions starts by taking this lock. */
 export async function lockOwnRun(actor: Actor, id: string): Promise<RunRow> {
   requirePermission(actor, 'chats.read');
-  const run = requireFound(await selectVisibleRun(actor, id).for('no key update'), `Run ${id}`);
+  const run = requireFound(await selectRunForUpdate(actor, { ...actor, id }), `Run ${id}`);
   if (run.requestedBy !== actor.userId)
     throw new AppError('permission_denied', `Only its requester can act on run ${id}.`);
   return run;

@@ -6,6 +6,7 @@ import {
   type Message,
 } from '@deskfolk/contract';
 import { and, eq, isNull } from 'drizzle-orm';
+import { defineInsert } from '../../lib/database/prepared';
 import { AppError, requireFound } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
 import { truncateText } from '../../lib/text';
@@ -26,28 +27,27 @@ interface NewRun {
   retriedRunId?: string;
 }
 
+const insertRun = defineInsert(agentRuns);
+
 export async function startRun(
   actor: Actor,
   { message, aiSettings, ...values }: NewRun,
 ): Promise<void> {
   await requireUsableAgent(actor, values.agentId);
   await enforceRunLimits(actor);
-  const inserted = await actor.db
-    .insert(agentRuns)
-    .values({
-      ...values,
-      chatId: message.chatId,
-      messageId: message.id,
-      request: truncateText(message.text, LIMITS.titleLength),
-      requestedBy: actor.userId,
-      aiSettings: { ...actor.aiSettings, ...aiSettings },
-      deadlineAt: computeRunDeadline(actor.now),
-      startedAt: actor.now,
-      updatedAt: actor.now,
-    })
-    .returning();
+  const run = await insertRun(actor, {
+    ...values,
+    chatId: message.chatId,
+    messageId: message.id,
+    request: truncateText(message.text, LIMITS.titleLength),
+    requestedBy: actor.userId,
+    aiSettings: { ...actor.aiSettings, ...aiSettings },
+    deadlineAt: computeRunDeadline(actor.now),
+    startedAt: actor.now,
+    updatedAt: actor.now,
+  });
   await enqueueRun(actor, values.id);
-  await publishRun(actor, requireFound(inserted, 'The inserted run'));
+  publishRun(actor, run, []);
 }
 
 export async function cancelOwnRun(actor: Actor, id: string): Promise<AgentRun> {

@@ -2,8 +2,9 @@ import { type RecordLink, type RecordType, recordTypeSchema, type Scope } from '
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniq, uniqBy } from 'es-toolkit';
-import { isAnyOf } from '../../lib/database/conditions';
-import { type Actor, hasPermission } from '../access/actor';
+import { isAnyOf, selectSubquery } from '../../lib/database/conditions';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
+import { type Actor, hasPermission, type Viewer } from '../access/actor';
 import { chats } from '../chats/tables';
 import { isChatVisible } from '../chats/visibility';
 import { decisions } from '../decisions/tables';
@@ -17,10 +18,26 @@ import { isProjectVisible } from '../projects/visibility';
 import { tasks } from '../tasks/tables';
 import type { ActionRow, RunRow } from './tables';
 
+export type Visibility = 'visible' | 'hidden' | 'deleted';
+
+function defineVisibilityQuery(idColumn: PgColumn, isVisible: (viewer: Viewer) => SQL) {
+  return defineQuery((db, values: Placeholders<Actor & { ids: string[] }>) =>
+    db
+      .select({
+        id: idColumn,
+        visibility: selectSubquery<Visibility>(
+          sql`case when ${isVisible(values)} then 'visible' else 'hidden' end`,
+        ),
+      })
+      .from(idColumn.table)
+      .where(isAnyOf(idColumn, values.ids)),
+  );
+}
+
 interface VisibilityRule {
   scope: Scope;
   /** Absent when the scope alone grants sight of every record of the type. */
-  rows?: { idColumn: PgColumn; isVisible(actor: Actor): SQL };
+  selectVisibility?: ReturnType<typeof defineVisibilityQuery>;
 }
 
 const VISIBILITY_RULES: Record<RecordType, VisibilityRule> = {
@@ -28,41 +45,43 @@ const VISIBILITY_RULES: Record<RecordType, VisibilityRule> = {
   calendar: { scope: 'calendar.read' },
   project: {
     scope: 'projects.read',
-    rows: { idColumn: projects.id, isVisible: (actor) => isProjectVisible(actor, projects.id) },
+    selectVisibility: defineVisibilityQuery(projects.id, (viewer) =>
+      isProjectVisible(viewer, projects.id),
+    ),
   },
   task: {
     scope: 'tasks.read',
-    rows: { idColumn: tasks.id, isVisible: (actor) => isProjectVisible(actor, tasks.projectId) },
+    selectVisibility: defineVisibilityQuery(tasks.id, (viewer) =>
+      isProjectVisible(viewer, tasks.projectId),
+    ),
   },
   decision: {
     scope: 'decisions.read',
-    rows: {
-      idColumn: decisions.id,
-      isVisible: (actor) => isProjectVisible(actor, decisions.projectId),
-    },
+    selectVisibility: defineVisibilityQuery(decisions.id, (viewer) =>
+      isProjectVisible(viewer, decisions.projectId),
+    ),
   },
-  event: { scope: 'calendar.read', rows: { idColumn: events.id, isVisible: isEventVisible } },
-  file: { scope: 'files.read', rows: { idColumn: files.id, isVisible: isFileVisible } },
+  event: {
+    scope: 'calendar.read',
+    selectVisibility: defineVisibilityQuery(events.id, isEventVisible),
+  },
+  file: { scope: 'files.read', selectVisibility: defineVisibilityQuery(files.id, isFileVisible) },
   chat: {
     scope: 'chats.read',
-    rows: { idColumn: chats.id, isVisible: (actor) => isChatVisible(actor, chats.id) },
+    selectVisibility: defineVisibilityQuery(chats.id, (viewer) => isChatVisible(viewer, chats.id)),
   },
 };
-
-export type Visibility = 'visible' | 'hidden' | 'deleted';
 
 async function loadVisibility(
   actor: Actor,
   type: RecordType,
   ids: string[],
 ): Promise<Visibility[]> {
-  const { scope, rows: rule } = VISIBILITY_RULES[type];
+  const { scope, selectVisibility } = VISIBILITY_RULES[type];
   if (!hasPermission(actor, scope)) return ids.map(() => 'hidden');
-  if (!rule) return ids.map(() => 'visible');
+  if (!selectVisibility) return ids.map(() => 'visible');
 
-  const { rows } = await actor.db.execute<{ id: string; visibility: Visibility }>(sql`
-    select ${rule.idColumn} as id, case when ${rule.isVisible(actor)} then 'visible' else 'hidden' end as visibility
-    from ${rule.idColumn.table} where ${isAnyOf(rule.idColumn, ids)}`);
+  const rows = await selectVisibility(actor, { ...actor, ids });
   const visibilityById = new Map(rows.map((row) => [row.id, row.visibility]));
   // The events of a calendar feed are the same for every member.
   const feedVisibility = actor.enabledSections.includes('integrations') ? 'visible' : 'hidden';

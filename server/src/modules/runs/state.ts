@@ -1,6 +1,7 @@
 import { isRunFinished, LIMITS, RUN_TRANSITIONS, type RunErrorCode } from '@deskfolk/contract';
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { shiftInstant } from '../../lib/clock';
+import { defineQuery, defineUpdate, type Placeholders } from '../../lib/database/prepared';
 import type { PortalTransaction } from '../../lib/database/transaction';
 import { requireFound } from '../../lib/errors';
 import { enqueueJob } from '../../lib/job-queue';
@@ -8,10 +9,39 @@ import { createEmitCommand, getChatRoom, getMemberRoom } from '../../lib/realtim
 import { deleteNotifications, notifyUsers } from '../notifications/service';
 import { recordActionOutcome, UNKNOWN_OUTCOME } from './action-status';
 import { listActions, presentForeignRun, presentOwnRun } from './queries';
-import { agentRuns, type RunRow } from './tables';
+import { type ActionRow, agentRuns, type RunRow } from './tables';
 
-export async function publishRun(tx: PortalTransaction, run: RunRow): Promise<void> {
-  const actions = run.turns.length > 0 ? await listActions(tx, [run.id]) : [];
+const selectRunForUpdate = defineQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.select().from(agentRuns).where(eq(agentRuns.id, id)).for('no key update'),
+);
+
+/** Names the portal, so that it is also correct outside a portal transaction. */
+export const selectOpenRuns = defineQuery(
+  (db, filter: Placeholders<Pick<RunRow, 'portalId' | 'requestedBy' | 'status'>>) =>
+    db
+      .select({
+        id: agentRuns.id,
+        chatId: agentRuns.chatId,
+        leaseExpiresAt: agentRuns.leaseExpiresAt,
+      })
+      .from(agentRuns)
+      .where(
+        and(
+          eq(agentRuns.portalId, filter.portalId),
+          eq(agentRuns.requestedBy, filter.requestedBy),
+          eq(agentRuns.status, filter.status),
+          isNull(agentRuns.finishedAt),
+        ),
+      ),
+);
+
+const updateRunRow = defineUpdate(agentRuns);
+
+export async function listRunActions(tx: PortalTransaction, run: RunRow): Promise<ActionRow[]> {
+  return run.turns.length > 0 ? listActions(tx, run.id) : [];
+}
+
+export function publishRun(tx: PortalTransaction, run: RunRow, actions: ActionRow[]): void {
   const requesterRoom = getMemberRoom(tx.portalId, run.requestedBy);
   tx.commands.push(
     createEmitCommand([requesterRoom], 'run:update', presentOwnRun(run, actions)),
@@ -25,17 +55,18 @@ export async function publishRun(tx: PortalTransaction, run: RunRow): Promise<vo
 }
 
 export async function lockRun(tx: PortalTransaction, id: string): Promise<RunRow> {
-  return requireFound(
-    await tx.db.select().from(agentRuns).where(eq(agentRuns.id, id)).for('no key update'),
-    `Run ${id}`,
-  );
+  return requireFound(await selectRunForUpdate(tx, { id }), `Run ${id}`);
 }
 
-/** The only way in which a run changes. The caller must hold its row lock. */
+/**
+ * The only way in which a run changes. The caller must hold its row lock, and passes
+ * `currentActions` if it has already loaded them.
+ */
 export async function updateRun(
   tx: PortalTransaction,
   run: RunRow,
   changes: Partial<RunRow>,
+  currentActions?: ActionRow[],
 ): Promise<RunRow> {
   const status = changes.status ?? run.status;
   if (status !== run.status && !RUN_TRANSITIONS[run.status].includes(status)) {
@@ -47,9 +78,9 @@ export async function updateRun(
     updatedAt: tx.now,
     finishedAt: isRunFinished(status) ? (run.finishedAt ?? tx.now) : null,
   };
-  await tx.db.update(agentRuns).set(values).where(eq(agentRuns.id, run.id));
+  await updateRunRow(tx, run.id, values);
   const updated = { ...run, ...values };
-  await publishRun(tx, updated);
+  publishRun(tx, updated, currentActions ?? (await listRunActions(tx, updated)));
   return updated;
 }
 
@@ -58,7 +89,7 @@ export function republishRun(tx: PortalTransaction, run: RunRow): Promise<RunRow
   return updateRun(tx, run, {});
 }
 
-export function hasLiveLease(run: RunRow, now: string): boolean {
+export function hasLiveLease(run: Pick<RunRow, 'leaseExpiresAt'>, now: string): boolean {
   return run.leaseExpiresAt !== null && run.leaseExpiresAt > now;
 }
 
@@ -81,16 +112,8 @@ export function notifyRunFinished(tx: PortalTransaction, run: RunRow): Promise<v
 
 /** The requester's waiting runs in one chat share a notification, which stays until the last ends. */
 export async function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
-  const otherWaitingCount = await tx.db.$count(
-    agentRuns,
-    and(
-      eq(agentRuns.chatId, run.chatId),
-      eq(agentRuns.requestedBy, run.requestedBy),
-      eq(agentRuns.status, 'awaiting_approval'),
-      ne(agentRuns.id, run.id),
-    ),
-  );
-  if (otherWaitingCount === 0)
+  const waitingRuns = await selectOpenRuns(tx, { ...run, status: 'awaiting_approval' });
+  if (!waitingRuns.some(({ id, chatId }) => chatId === run.chatId && id !== run.id))
     await deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
 }
 
@@ -100,7 +123,7 @@ async function voidOpenActions(
   run: RunRow,
   reason: 'cancelled' | 'expired',
 ): Promise<void> {
-  for (const action of await listActions(tx, [run.id])) {
+  for (const action of await listActions(tx, run.id)) {
     if (action.status !== 'proposed' && action.status !== 'approved') continue;
     if (action.sentAt) await recordActionOutcome(tx, run, action, 'action_failed', UNKNOWN_OUTCOME);
     else

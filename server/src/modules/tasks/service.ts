@@ -1,7 +1,8 @@
 import { pickChangedFields, type Task, type TaskCreate, type TaskUpdate } from '@deskfolk/contract';
 import { eq } from 'drizzle-orm';
 import { isEmptyObject } from 'es-toolkit';
-import { reportTakenId, requireFound } from '../../lib/errors';
+import { defineInsert } from '../../lib/database/prepared';
+import { reportTakenId } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
 import { invalidateMembers } from '../../lib/realtime-commands';
 import { advanceVersions } from '../../lib/versioning';
@@ -24,21 +25,18 @@ function notifyAssignee(
   });
 }
 
+const insertTask = defineInsert(tasks);
+
 export async function createTask(actor: Actor, input: TaskCreate): Promise<Task> {
   const project = await lockWritableProject(actor, input.projectId);
   if (input.assigneeId) await requireProjectMembers(actor, project, [input.assigneeId]);
 
-  const inserted = await actor.db
-    .insert(tasks)
-    .values({
-      ...input,
-      id: input.id ?? generateId('task'),
-      createdAt: actor.now,
-      updatedAt: actor.now,
-    })
-    .returning()
-    .catch(reportTakenId);
-  const task = requireFound(inserted, 'The inserted task');
+  const task = await insertTask(actor, {
+    ...input,
+    id: input.id ?? generateId('task'),
+    createdAt: actor.now,
+    updatedAt: actor.now,
+  }).catch(reportTakenId);
 
   if (task.assigneeId) await notifyAssignee(actor, task.assigneeId, task);
   invalidateMembers(actor, project.memberIds, ['tasks']);
