@@ -64,7 +64,12 @@ export function Avatar({
       {isAgent ? (
         <Mark size={AVATAR_SIZES[size] * MARK_SCALE} color={tone} />
       ) : (
-        <Text variant={INITIALS_VARIANTS[size]} color={tone} numberOfLines={1}>
+        <Text
+          variant={INITIALS_VARIANTS[size]}
+          color={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+        >
           {getInitials(name)}
         </Text>
       )}

@@ -23,7 +23,7 @@ export function EventRow({
   return (
     <Row
       leading={
-        <Text variant="button" minWidth={SIZES.touchTarget}>
+        <Text variant="button" minWidth={SIZES.hourGutter}>
           {event.isAllDay ? t('calendar.allDay') : formatTime(event.start)}
         </Text>
       }

@@ -30,7 +30,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
         )
       }
       title={t(`notificationTitles.${kind}`, { name })}
-      subtitle={title}
+      subtitle={title !== name && title}
       trailing={
         <Box alignItems="flex-end" gap="sm">
           <SupportingText>{formatRecent(createdAt)}</SupportingText>

@@ -51,7 +51,12 @@ export function TabButton({
       ) : (
         <Box alignItems="center" gap="xxs" paddingVertical="sm">
           {icon}
-          <Text variant={isSelected ? 'badge' : 'caption'} color={color} numberOfLines={1}>
+          <Text
+            variant={isSelected ? 'badge' : 'caption'}
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
             {label}
           </Text>
           <Box position="absolute" top="xxs" left="55%">
