@@ -10,6 +10,7 @@ import { deleteStoredFile } from '../modules/files/storage';
 
 const SHORT_JOB_CONCURRENCY = 8;
 const POOL_SIZE = 8;
+const RUN_REFETCH_DELAY_MS = 20;
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 
 export async function startWorkers(app: AppContext) {
@@ -31,12 +32,17 @@ export async function startWorkers(app: AppContext) {
 
   // Without a local queue, every idle worker polls on its own. A crash leaves the prefetched jobs
   // locked, which only runs tolerate: their sweep adds the jobs again.
-  const localQueue = { size: app.settings.AI_CONCURRENT_RUNS, ttl: SECOND_MS };
+  const { AI_CONCURRENT_RUNS } = app.settings;
+  const localQueue = {
+    size: AI_CONCURRENT_RUNS,
+    ttl: SECOND_MS,
+    refetchDelay: { durationMs: RUN_REFETCH_DELAY_MS, threshold: AI_CONCURRENT_RUNS - 1 },
+  };
 
   // Runs have their own workers, so that a slow model never delays a sign-in code.
   const runners = [
     await startRunner(
-      app.settings.AI_CONCURRENT_RUNS,
+      AI_CONCURRENT_RUNS,
       {
         execute_run: (payload) =>
           executeRun(app, jobPayloadSchemas.execute_run.parse(payload)).catch(

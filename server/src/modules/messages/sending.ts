@@ -1,5 +1,5 @@
 import { hasMention, type Message, type MessageSend } from '@deskfolk/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
 import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { generateId } from '../../lib/ids';
@@ -61,13 +61,6 @@ const selectSentMessage = defineQuery(
       ),
 );
 
-const markReadByAuthor = defineQuery((db, { chatId, authorId, seq }: Placeholders<Message>) =>
-  db
-    .update(chatMembers)
-    .set({ lastReadSeq: sql`${seq}` })
-    .where(and(eq(chatMembers.chatId, chatId), eq(chatMembers.userId, authorId))),
-);
-
 /** A resend with the same `clientId` returns the stored message and has no other effect. */
 export async function sendMessage(
   actor: Actor,
@@ -87,7 +80,6 @@ export async function sendMessage(
     runId: agentId ? runId : null,
   });
   await attachFiles(actor, message);
-  await markReadByAuthor(actor, message);
   await notifyRecipients(actor, chat, message.text);
 
   if (agentId)
