@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { retryRun } from '@/features/runs/queries';
 import { useName } from '@/hooks/use-names';
 import { useUserId } from '@/lib/session';

@@ -1,8 +1,8 @@
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Card';
-import { FieldError } from '@/components/Field';
-import { Separated } from '@/components/Group';
+import { FieldError } from '@/components/FieldError';
+import { Notice } from '@/components/Notice';
+import { Separated } from '@/components/Separated';
 import { SupportingText, Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { describeScope } from '@/features/agents/access-levels';
 import { useName } from '@/hooks/use-names';
 import { useTranslation } from 'react-i18next';

@@ -37,7 +37,7 @@ export function ResultCard({ message, result, projectId }: ChatCardProps['result
 
   return (
     <Card gap="xs" paddingBottom="md">
-      <Eyebrow>{joinDetails(t('cards.result'), agentName)}</Eyebrow>
+      <Eyebrow>{joinDetails(t('results.result'), agentName)}</Eyebrow>
       <Markdown text={message.text} />
       {result.isTruncated && <Button variant="link" label={t('cards.readAll')} onPress={openRun} />}
       <SourceChips sources={result.sources} />

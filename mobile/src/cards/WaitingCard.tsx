@@ -1,4 +1,4 @@
-import { Notice } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { useNames } from '@/hooks/use-names';
 import { useTranslation } from 'react-i18next';
 import type { ChatCardProps } from './chat-cards';

@@ -1,11 +1,9 @@
 import type { IconName } from '@/constants/icons';
-import { SIZES, type Tone } from '@/constants/theme';
+import { type Tone } from '@/constants/theme';
 import { useTranslation } from 'react-i18next';
-import { Box, Inline } from './Box';
+import { Inline } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {
   return (
@@ -27,23 +25,4 @@ export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?:
 export function PendingBadge() {
   const { t } = useTranslation();
   return <Badge label={t('common.pending')} tone="warning" icon="time" />;
-}
-
-export function Counter({ count }: { count: number | undefined }) {
-  if (!count) return null;
-  return (
-    <Box
-      minWidth={SIZES.counter}
-      minHeight={SIZES.counter}
-      paddingHorizontal="xs"
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="pill"
-      backgroundColor="review"
-    >
-      <Text variant="badge" color="page" numberOfLines={1}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-      </Text>
-    </Box>
-  );
 }

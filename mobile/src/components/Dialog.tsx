@@ -35,7 +35,13 @@ export function Dialog({ title, onClose, children }: OverlayProps) {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Card width="100%" maxWidth={SIZES.dialog} maxHeight="90%" padding={0} borderRadius="sheet">
+        <Card
+          width="100%"
+          maxWidth={SIZES.dialog}
+          maxHeight={SIZES.dialogMaxHeight}
+          padding={0}
+          borderRadius="sheet"
+        >
           <ScrollView contentContainerStyle={{ padding: SPACE.xl, gap: SPACE.md }}>
             <Text variant="headline" role="heading" aria-level={2}>
               {title}

@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { Box, Divider, Inline } from './Box';
-import { FieldError } from './Field';
+import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { PermissionNotice } from './PermissionNotice';

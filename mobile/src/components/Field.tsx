@@ -1,17 +1,9 @@
 import { SIZES } from '@/constants/theme';
 import { Box } from './Box';
+import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
-import { Eyebrow, SupportingText, Text } from './Text';
+import { Eyebrow, SupportingText } from './Text';
 import { useFocusState } from './use-focus-state';
-
-export function FieldError({ message }: { message: string | null | undefined }) {
-  if (!message) return null;
-  return (
-    <Text role="alert" variant="label" color="danger" paddingVertical="xs">
-      {message}
-    </Text>
-  );
-}
 
 /** A framed input with its label above, and its hint or error below. */
 export function Field({

@@ -1,30 +1,8 @@
-import type { ColorName } from '@/constants/theme';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Box, Divider } from './Box';
+import { Children, type ReactNode } from 'react';
+import { Box } from './Box';
 import { Card } from './Card';
+import { Separated } from './Separated';
 import { Eyebrow, SupportingText } from './Text';
-
-/** Puts a hairline between each two children. */
-export function Separated({
-  children,
-  color = 'fill',
-}: {
-  children: ReactNode;
-  color?: ColorName;
-}) {
-  return (
-    <Box>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider backgroundColor={color} />}
-            {child}
-          </Fragment>
-        ))}
-    </Box>
-  );
-}
 
 /** A bordered group of rows. It draws nothing when it has none. */
 export function Group({

@@ -1,6 +1,6 @@
 import { type ColorName, SIZES } from '@/constants/theme';
-import { Counter } from './Badge';
 import { Box } from './Box';
+import { Counter } from './Counter';
 import { Icon, type IconProps } from './Icon';
 import { Touchable } from './Touchable';
 

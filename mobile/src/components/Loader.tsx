@@ -1,27 +1,7 @@
-import { OPACITIES } from '@/constants/theme';
-import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform } from 'react-native';
 import { Box } from './Box';
 import { Icon } from './Icon';
-
-const PULSE_DURATION_MS = 1100;
-
-export function Pulse({ children }: { children: ReactNode }) {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: PULSE_DURATION_MS,
-        useNativeDriver: Platform.OS !== 'web',
-      });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(OPACITIES.disabled), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-  return <Animated.View style={{ opacity }}>{children}</Animated.View>;
-}
+import { Pulse } from './Pulse';
 
 export function Loader() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Separated } from './Group';
 import { IconButton } from './IconButton';
 import { Row, type RowProps } from './Row';
+import { Separated } from './Separated';
 import { Sheet } from './Sheet';
 
 interface MenuProps {

@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from './Button';
-import { Notice } from './Card';
+import { Notice } from './Notice';
 
 export function PermissionNotice(props: { icon: IconName; title: string; message: string }) {
   const { t } = useTranslation();

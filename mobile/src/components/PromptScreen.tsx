@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { ActionBar } from './ActionBar';
 import { Button } from './Button';
 import { PageHeading } from './PageHeading';
-import { ActionBar, Screen } from './Screen';
+import { Screen } from './Screen';
 
 interface PromptScreenProps {
   title: string;

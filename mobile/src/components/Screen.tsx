@@ -1,5 +1,4 @@
 import { SIZES, SPACE } from '@/constants/theme';
-import type { QueryState } from '@/hooks/use-route-query';
 import { goBack } from '@/lib/navigation';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -7,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, ContentColumn, Divider } from './Box';
 import { ConnectionStrip } from './ConnectionStrip';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
-import { QueryFallback } from './QueryView';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface ScreenProps extends TopBarProps {
@@ -77,34 +75,5 @@ export function Screen({
         </ContentColumn>
       </Box>
     </KeyboardAvoidingView>
-  );
-}
-
-/** Renders the screen in `children` once the record that it is about has loaded. */
-export function RecordLoader<Data>({
-  query,
-  children,
-}: {
-  query: QueryState<Data>;
-  children(data: Data): ReactNode;
-}) {
-  if (query.data !== undefined) return children(query.data);
-  return (
-    <Screen title={null}>
-      <QueryFallback query={query} />
-    </Screen>
-  );
-}
-
-export function ActionBar({ children, isStacked }: { children: ReactNode; isStacked?: boolean }) {
-  return (
-    <Box
-      flexDirection={isStacked ? 'column' : 'row'}
-      gap="sm"
-      paddingHorizontal="lg"
-      paddingVertical="md"
-    >
-      {children}
-    </Box>
   );
 }

@@ -37,7 +37,7 @@ export function ToastHost() {
       position="absolute"
       top={insets.top + SIZES.topBar}
       alignSelf="center"
-      width="92%"
+      width={SIZES.toastWidth}
       maxWidth={SIZES.dialog}
       flexDirection="row"
       alignItems="center"

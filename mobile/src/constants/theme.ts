@@ -108,6 +108,9 @@ export const SIZES = {
   qrCode: 220,
   sideRail: 220,
   dialog: 440,
+  dialogMaxHeight: '90%' as const,
+  toastWidth: '92%' as const,
+  tabCounterOffset: '55%' as const,
   content: 760,
   wideBreakpoint: 900,
 };

@@ -5,27 +5,31 @@ export { LinkPhoneScreen } from './account/LinkPhoneScreen';
 export { NameEditorScreen } from './account/NameEditorScreen';
 export { ActivityScreen } from './admin/ActivityScreen';
 export { AdminScreen } from './admin/AdminScreen';
-export { AgentEditorScreen, AgentsScreen, NewAgentScreen } from './admin/AgentScreens';
-export {
-  DepartmentEditorScreen,
-  DepartmentsScreen,
-  NewDepartmentScreen,
-} from './admin/DepartmentScreens';
+export { AgentEditorScreen } from './admin/AgentEditorScreen';
+export { AgentsScreen } from './admin/AgentsScreen';
+export { DepartmentEditorScreen } from './admin/DepartmentEditorScreen';
+export { DepartmentsScreen } from './admin/DepartmentsScreen';
 export { MemberEditorScreen } from './admin/MemberEditorScreen';
 export { MembersScreen } from './admin/MembersScreen';
-export { PortalEditorScreen, SectionsScreen } from './admin/PortalScreens';
+export { NewAgentScreen } from './admin/NewAgentScreen';
+export { NewDepartmentScreen } from './admin/NewDepartmentScreen';
+export { PortalEditorScreen } from './admin/PortalEditorScreen';
 export { RequestsScreen } from './admin/RequestsScreen';
+export { SectionsScreen } from './admin/SectionsScreen';
 export { CalendarScreen } from './calendar/CalendarScreen';
-export { EventScreen, NewEventScreen } from './calendar/EventScreens';
+export { EventScreen } from './calendar/EventScreen';
+export { NewEventScreen } from './calendar/NewEventScreen';
 export { ChatDetailsScreen } from './chats/ChatDetailsScreen';
-export { ChatEditorScreen, NewGroupScreen } from './chats/ChatEditorScreens';
+export { ChatEditorScreen } from './chats/ChatEditorScreen';
 export { ChatScreen } from './chats/ChatScreen';
 export { ChatsScreen } from './chats/ChatsScreen';
 export { MessageEditorScreen } from './chats/MessageEditorScreen';
 export { NewChatScreen } from './chats/NewChatScreen';
-export { DecisionEditorScreen, NewDecisionScreen } from './decisions/DecisionEditorScreens';
+export { NewGroupScreen } from './chats/NewGroupScreen';
+export { DecisionEditorScreen } from './decisions/DecisionEditorScreen';
 export { DecisionScreen } from './decisions/DecisionScreen';
 export { DecisionsScreen } from './decisions/DecisionsScreen';
+export { NewDecisionScreen } from './decisions/NewDecisionScreen';
 export { FileRenameScreen } from './files/FileRenameScreen';
 export { FileScreen } from './files/FileScreen';
 export { FilesScreen } from './files/FilesScreen';
@@ -41,11 +45,9 @@ export { PersonScreen } from './people/PersonScreen';
 export { InvitationScreen } from './portals/InvitationScreen';
 export { PortalSelectScreen } from './portals/PortalSelectScreen';
 export { RequestAccessScreen } from './portals/RequestAccessScreen';
-export {
-  NewProjectScreen,
-  NotesEditorScreen,
-  ProjectEditorScreen,
-} from './projects/ProjectEditorScreens';
+export { NewProjectScreen } from './projects/NewProjectScreen';
+export { NotesEditorScreen } from './projects/NotesEditorScreen';
+export { ProjectEditorScreen } from './projects/ProjectEditorScreen';
 export { ProjectScreen } from './projects/ProjectScreen';
 export { ProjectsScreen } from './projects/ProjectsScreen';
 export { ResultScreen } from './results/ResultScreen';
@@ -60,4 +62,5 @@ export { PortalLayout } from './shell/PortalLayout';
 export { TabsLayout } from './shell/TabsLayout';
 export { ScanScreen } from './sign-in/ScanScreen';
 export { MyTasksScreen } from './tasks/MyTasksScreen';
-export { NewTaskScreen, TaskScreen } from './tasks/TaskScreens';
+export { NewTaskScreen } from './tasks/NewTaskScreen';
+export { TaskScreen } from './tasks/TaskScreen';

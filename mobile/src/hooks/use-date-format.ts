@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/constants/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -10,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 /** A string is an instant, or a calendar date that is read in the device's zone. */
 type DateValue = Date | string;
 
-const DAYS_PER_WEEK = 7;
 const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock ?? true;
 
 function convertToDate(value: DateValue): Date {
@@ -25,6 +25,10 @@ function countDaysFromToday(value: DateValue): number {
   return differenceInCalendarDays(convertToDate(value), new Date());
 }
 
+function isThisYear(value: DateValue): boolean {
+  return convertToDate(value).getFullYear() === new Date().getFullYear();
+}
+
 function createDateFormat(t: TFunction, language: string) {
   const formatPattern = (value: DateValue, pattern: string) =>
     format(convertToDate(value), pattern, { locale: language === 'es' ? es : enUS });
@@ -32,8 +36,7 @@ function createDateFormat(t: TFunction, language: string) {
     formatPattern(value, USES_24_HOUR_CLOCK ? 'HH:mm' : 'h:mm a');
 
   function formatDate(value: DateValue): string {
-    const isThisYear = convertToDate(value).getFullYear() === new Date().getFullYear();
-    return formatPattern(value, isThisYear ? 'EEE d MMM' : 'd MMM yyyy');
+    return formatPattern(value, isThisYear(value) ? 'EEE d MMM' : 'd MMM yyyy');
   }
 
   function formatDay(value: DateValue): string {
@@ -63,7 +66,8 @@ function createDateFormat(t: TFunction, language: string) {
       const ageInDays = -countDaysFromToday(value);
       if (ageInDays <= 0) return formatTime(value);
       if (ageInDays === 1) return formatDay(value);
-      return formatPattern(value, ageInDays < DAYS_PER_WEEK ? 'EEE' : 'd MMM');
+      if (ageInDays < DAYS_PER_WEEK) return formatPattern(value, 'EEE');
+      return formatPattern(value, isThisYear(value) ? 'd MMM' : 'd MMM yyyy');
     },
   };
 }

@@ -26,3 +26,10 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
     useConfirmation.setState({ confirmation: { ...confirmation, resolve } });
   });
 }
+
+export async function confirmDestructiveAction({
+  onConfirm,
+  ...confirmation
+}: Omit<Confirmation, 'isDestructive'> & { onConfirm(): unknown }): Promise<void> {
+  if (await requestConfirmation({ ...confirmation, isDestructive: true })) await onConfirm();
+}

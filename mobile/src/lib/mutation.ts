@@ -1,9 +1,11 @@
 import {
   ApiError,
+  type Area,
   getRouteArea,
   type RouteName,
   type RouteRequest,
   type RouteResponse,
+  SECOND_MS,
 } from '@deskfolk/contract';
 import { callApi } from './api';
 import { i18n } from './i18n';
@@ -14,23 +16,37 @@ import { invalidateAreas } from './query/client';
 import { getSessionScope } from './session';
 import { showToast } from './toast';
 
-/** The keys of the requests that got no answer, so that repeating one cannot apply it twice. */
-const unansweredKeys = new Map<string, string>();
+/** Each area's last write while it has no response, so that repeating it cannot apply it twice. */
+const unansweredWrites = new Map<Area, { fingerprint: string; idempotencyKey: string }>();
 
-async function sendNow<Name extends RouteName>(
+const MAX_REFETCH_WAIT_MS = 2 * SECOND_MS;
+
+/** Waits so that the screen shows the write, but a stalled refetch must not keep its control busy. */
+function waitForRefetch(area: Area): Promise<void> {
+  return Promise.race([
+    invalidateAreas([area, 'activity']),
+    new Promise<void>((resolve) => setTimeout(resolve, MAX_REFETCH_WAIT_MS)),
+  ]);
+}
+
+async function sendUnqueuedWrite<Name extends RouteName>(
   name: Name,
   request: RouteRequest<Name>,
 ): Promise<RouteResponse<Name>> {
   const scope = getSessionScope();
   const fingerprint = JSON.stringify([scope, name, request]);
-  const key = unansweredKeys.get(fingerprint) ?? generateIdempotencyKey();
-  // A later, different write makes a repeat of an earlier one a new intention.
-  unansweredKeys.clear();
-  unansweredKeys.set(fingerprint, key);
+  const area = getRouteArea(name);
+  const previous = unansweredWrites.get(area);
+  // After a different write to the same area, a repeat of an earlier one is a new request.
+  const write =
+    previous?.fingerprint === fingerprint
+      ? previous
+      : { fingerprint, idempotencyKey: generateIdempotencyKey() };
+  unansweredWrites.set(area, write);
 
-  const response = await callApi(scope, name, request, key);
-  unansweredKeys.delete(fingerprint);
-  if (name !== 'deleteAccount') await invalidateAreas([getRouteArea(name), 'activity']);
+  const response = await callApi(scope, name, request, write.idempotencyKey);
+  if (unansweredWrites.get(area) === write) unansweredWrites.delete(area);
+  if (name !== 'deleteAccount') await waitForRefetch(area);
   return response;
 }
 
@@ -51,7 +67,7 @@ export async function sendMutation(
   request: RouteRequest<RouteName>,
 ): Promise<unknown> {
   const write = { name, request };
-  if (!isQueuedWrite(write)) return sendNow(name, request);
+  if (!isQueuedWrite(write)) return sendUnqueuedWrite(name, request);
 
   const outcome = await attemptOperation(write);
   if (outcome instanceof ApiError) throw outcome;

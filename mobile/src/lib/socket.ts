@@ -25,7 +25,7 @@ export const useConnection = create<{ status: 'connecting' | 'online' | 'offline
   status: 'connecting',
 }));
 
-let current: { socket: Socket; scope: SessionScope } | null = null;
+let activeConnection: { socket: Socket; scope: SessionScope } | null = null;
 const subscribers = new Set<(name: string, payload: unknown) => void>();
 
 /** The subscription outlives reconnections and portal switches. */
@@ -60,7 +60,7 @@ export function openSocket(scope: SessionScope): () => void {
       sendAuth({ token, portalId: scope.portalId });
     },
   });
-  current = { socket, scope };
+  activeConnection = { socket, scope };
   useConnection.setState({ status: 'connecting' });
 
   socket.onAny((name: string, payload: unknown) =>
@@ -91,15 +91,15 @@ export function openSocket(scope: SessionScope): () => void {
   return () => {
     clearTimeout(rejoinTimer);
     socket.off().offAny().disconnect();
-    current = null;
+    activeConnection = null;
     useConnection.setState({ status: 'connecting' });
   };
 }
 
 /** Skips the remaining backoff, for when the network or the app has just come back. */
 export function reconnectSocket(): void {
-  if (current && useConnection.getState().status === 'offline')
-    current.socket.disconnect().connect();
+  if (activeConnection && useConnection.getState().status === 'offline')
+    activeConnection.socket.disconnect().connect();
 }
 
 export function isOffline(): boolean {
@@ -112,10 +112,10 @@ export async function emitEvent<Name extends ClientEventName>(
   name: Name,
   payload: ClientEventPayload<Name>,
 ): Promise<ClientEventResponse<Name>> {
-  if (!current || !isSameScope(current.scope, scope) || isOffline()) {
+  if (!activeConnection || !isSameScope(activeConnection.scope, scope) || isOffline()) {
     throw new ApiError('unreachable', `No socket is connected for portal ${scope.portalId}.`);
   }
-  const acknowledgement: Acknowledgement<unknown> = await current.socket
+  const acknowledgement: Acknowledgement<unknown> = await activeConnection.socket
     .timeout(LIMITS.requestTimeoutMs)
     .emitWithAck(name as string, payload)
     .catch(() => {

@@ -1,7 +1,7 @@
 import { EventRow } from '@/features/calendar/EventRow';
 import { useUpcomingEvents } from '@/features/calendar/queries';
 import { ChatRow } from '@/features/chats/ChatRow';
-import { DecisionRow } from '@/features/decisions/DecisionList';
+import { DecisionRow } from '@/features/decisions/DecisionRow';
 import { useDecisions } from '@/features/decisions/queries';
 import { RunRow } from '@/features/runs/RunRow';
 import { useRouteList } from '@/hooks/use-route-query';

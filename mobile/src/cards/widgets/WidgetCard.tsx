@@ -1,8 +1,8 @@
 import { Inline } from '@/components/Box';
 import { Card } from '@/components/Card';
-import { Separated } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
+import { Separated } from '@/components/Separated';
 import { Eyebrow, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/theme';

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Inline } from '../Box';
 import { IconButton } from '../IconButton';
 import { DateInput } from './DateInput';
-import { FieldRow, ValueButton } from './FieldRow';
+import { FieldRow } from './FieldRow';
+import { ValueButton } from './ValueButton';
 
 /** An optional calendar date. */
 export function DateField({ name, label }: { name: string; label: string }) {

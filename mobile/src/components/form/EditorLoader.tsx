@@ -1,7 +1,7 @@
 import type { QueryState } from '@/hooks/use-route-query';
 import { useConnection } from '@/lib/socket';
 import { type ReactNode, useState } from 'react';
-import { RecordLoader } from '../Screen';
+import { RecordLoader } from '../RecordLoader';
 
 /**
  * Gives an editor the record as it was when editing began, so that a later change or deletion by

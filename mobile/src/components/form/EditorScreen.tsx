@@ -1,4 +1,4 @@
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction, requestConfirmation } from '@/lib/confirmation';
 import { describeError } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { pickChangedFields } from '@deskfolk/contract';
@@ -10,7 +10,7 @@ import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from
 import { useTranslation } from 'react-i18next';
 import { Box } from '../Box';
 import { Button } from '../Button';
-import { FieldError } from '../Field';
+import { FieldError } from '../FieldError';
 import { Screen } from '../Screen';
 import { useBrowserExitGuard } from './use-browser-exit-guard';
 
@@ -68,17 +68,15 @@ export function EditorScreen<Values extends FieldValues>({
   }, [isLeaving]);
 
   async function deleteRecord(): Promise<void> {
-    if (
-      !deletion ||
-      !(await requestConfirmation({
-        title: deletion.question,
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    setIsDeleting(true);
-    await deletion.onDelete();
+    if (!deletion) return;
+    await confirmDestructiveAction({
+      title: deletion.question,
+      confirmLabel: t('common.delete'),
+      onConfirm: async () => {
+        setIsDeleting(true);
+        await deletion.onDelete();
+      },
+    });
   }
 
   return (

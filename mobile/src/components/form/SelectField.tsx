@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { ChoiceProps } from '../SegmentedControl';
-import { FieldRow, ValueButton } from './FieldRow';
+import { FieldRow } from './FieldRow';
 import { OptionPicker } from './OptionPicker';
+import { ValueButton } from './ValueButton';
 
 type SelectFieldProps<Value> = Omit<ChoiceProps<Value>, 'value' | 'onChange'> & { name: string };
 

@@ -1,7 +1,8 @@
 import { SIZES } from '@/constants/theme';
 import { useController } from 'react-hook-form';
 import { Box } from '../Box';
-import { Field, FieldError } from '../Field';
+import { Field } from '../Field';
+import { FieldError } from '../FieldError';
 import { Input, type InputProps } from '../Input';
 import { Eyebrow } from '../Text';
 

@@ -1,5 +1,6 @@
 import { MemberAvatar } from '@/components/Avatar';
 import { Group } from '@/components/Group';
+import { LinkRow } from '@/components/LinkRow';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -9,30 +10,10 @@ import { pickProfilePhotoUri } from '@/lib/files/picking';
 import { uploadPhoto } from '@/lib/files/transfers';
 import { sendMutation } from '@/lib/mutation';
 import { getSessionScope, useSession, useUserId } from '@/lib/session';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { DeviceGroup } from './DeviceGroup';
 import { useAccount } from './queries';
 import { confirmAndDeleteAccount, confirmAndSignOut } from './sign-out';
-
-export function DeviceGroup() {
-  const { t } = useTranslation();
-  return (
-    <Group label={t('account.devices')}>
-      <Row
-        icon="qr-code-outline"
-        title={t('account.linkPhone')}
-        hasChevron
-        onPress={() => router.push('/account/link-phone')}
-      />
-      <Row
-        icon="phone-portrait-outline"
-        title={t('account.signedInDevices')}
-        hasChevron
-        onPress={() => router.push('/account/devices')}
-      />
-    </Group>
-  );
-}
 
 /** A photo belongs to the employee card, so it is set per portal. */
 function PhotoGroup() {
@@ -73,12 +54,11 @@ export function AccountScreen() {
       <QueryView query={query}>
         {(account) => (
           <Group>
-            <Row
+            <LinkRow
               icon="person-outline"
               title={account.displayName}
               subtitle={t('account.name')}
-              hasChevron
-              onPress={() => router.push('/account/name')}
+              href="/account/name"
             />
             <Row icon="mail-outline" title={account.email} subtitle={formatServerName(serverUrl)} />
           </Group>

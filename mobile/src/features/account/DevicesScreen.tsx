@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useRouteQuery } from '@/hooks/use-route-query';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { joinDetails } from '@/lib/text';
 import type { Session } from '@deskfolk/contract';
@@ -17,17 +17,13 @@ function DeviceRow({ session }: { session: Session }) {
   const { formatDateTime } = useDateFormat();
   const name = session.deviceName || t('account.unknownDevice');
 
-  async function signDeviceOut(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('account.signOutDeviceTitle', { name }),
-        confirmLabel: t('account.signOut'),
-        isDestructive: true,
-      })
-    ) {
-      await sendMutation('deleteSession', { params: { id: session.id } });
-    }
-  }
+  const signDeviceOut = () =>
+    confirmDestructiveAction({
+      title: t('account.signOutDeviceTitle', { name }),
+      confirmLabel: t('account.signOut'),
+      onConfirm: () => sendMutation('deleteSession', { params: { id: session.id } }),
+    });
+
   return (
     <Row
       icon={session.isBrowser ? 'laptop-outline' : 'phone-portrait-outline'}

@@ -1,9 +1,11 @@
+import { ActionBar } from '@/components/ActionBar';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Card, Notice } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { Empty } from '@/components/Empty';
+import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
-import { ActionBar, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SIZES } from '@/constants/theme';
 import { useCountdown } from '@/hooks/use-now';

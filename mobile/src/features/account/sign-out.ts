@@ -1,7 +1,7 @@
 import { loadRefreshToken } from '@/lib/auth/device';
 import { revokeRefreshToken } from '@/lib/auth/oauth';
 import { endSession } from '@/lib/auth/session-lifecycle';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction, requestConfirmation } from '@/lib/confirmation';
 import { deleteDrafts } from '@/lib/drafts';
 import { i18n } from '@/lib/i18n';
 import { sendMutation } from '@/lib/mutation';
@@ -20,7 +20,7 @@ async function wipeDevice(scope: SessionScope): Promise<void> {
   await endSession();
 }
 
-/** Returns whether the user went ahead. */
+/** Returns whether the user confirmed. */
 export async function confirmAndSignOut(): Promise<boolean> {
   const scope = getSessionScope();
   await loadOutbox();
@@ -46,14 +46,14 @@ export async function confirmAndSignOut(): Promise<boolean> {
 
 export async function confirmAndDeleteAccount(): Promise<void> {
   const scope = getSessionScope();
-  const isConfirmed = await requestConfirmation({
+  await confirmDestructiveAction({
     title: i18n.t('account.deleteTitle'),
     message: i18n.t('account.deleteMessage'),
     confirmLabel: i18n.t('account.delete'),
-    isDestructive: true,
+    onConfirm: async () => {
+      await sendMutation('deleteAccount', {});
+      await wipeDevice(scope);
+      showToast({ message: i18n.t('account.deleted') });
+    },
   });
-  if (!isConfirmed) return;
-  await sendMutation('deleteAccount', {});
-  await wipeDevice(scope);
-  showToast({ message: i18n.t('account.deleted') });
 }

@@ -1,11 +1,10 @@
-import { Counter } from '@/components/Badge';
+import { Counter } from '@/components/Counter';
 import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
+import { LinkRow } from '@/components/LinkRow';
 import { Screen } from '@/components/Screen';
 import { SupportingText } from '@/components/Text';
 import { RESOURCE_ICONS } from '@/constants/icons';
 import { usePortal } from '@/hooks/use-portal';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { usePendingRequests } from './queries';
 
@@ -16,60 +15,36 @@ export function AdminScreen() {
   return (
     <Screen title={t('admin.title')} isScrollable>
       <Group label={t('resources.people')}>
-        <Row
+        <LinkRow
           icon="person-add-outline"
           title={t('admin.requests')}
           trailing={<Counter count={totalCount} />}
-          hasChevron
-          onPress={() => router.push('/admin/requests')}
+          href="/admin/requests"
         />
-        <Row
-          icon="people-outline"
-          title={t('fields.memberIds')}
-          hasChevron
-          onPress={() => router.push('/admin/members')}
-        />
+        <LinkRow icon="people-outline" title={t('fields.memberIds')} href="/admin/members" />
         {portal?.permissions.includes('people.read') && (
-          <Row
+          <LinkRow
             icon="git-network-outline"
             title={t('departments.title')}
-            hasChevron
-            onPress={() => router.push('/admin/departments')}
+            href="/admin/departments"
           />
         )}
       </Group>
       <Group label={t('admin.portal')}>
-        <Row
+        <LinkRow
           icon="business-outline"
           title={t('admin.nameAndCode')}
           trailing={<SupportingText>{portal?.code}</SupportingText>}
-          hasChevron
-          onPress={() => router.push('/admin/portal')}
+          href="/admin/portal"
         />
-        <Row
-          icon="toggle-outline"
-          title={t('fields.enabledSections')}
-          hasChevron
-          onPress={() => router.push('/admin/sections')}
-        />
-        <Row
-          icon="mark"
-          title={t('agents.title')}
-          hasChevron
-          onPress={() => router.push('/admin/agents')}
-        />
-        <Row
+        <LinkRow icon="toggle-outline" title={t('fields.enabledSections')} href="/admin/sections" />
+        <LinkRow icon="mark" title={t('agents.title')} href="/admin/agents" />
+        <LinkRow
           icon={RESOURCE_ICONS.integrations}
           title={t('resources.integrations')}
-          hasChevron
-          onPress={() => router.push('/admin/integrations')}
+          href="/admin/integrations"
         />
-        <Row
-          icon="list-outline"
-          title={t('activity.title')}
-          hasChevron
-          onPress={() => router.push('/admin/activity')}
-        />
+        <LinkRow icon="list-outline" title={t('activity.title')} href="/admin/activity" />
       </Group>
     </Screen>
   );

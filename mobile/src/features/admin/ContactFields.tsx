@@ -37,7 +37,7 @@ export function ContactFields() {
           <Box flex={3}>
             <FramedField
               name={`contacts.${index}.value`}
-              label={t('people.contact')}
+              label={t('members.contactValue')}
               autoCapitalize="none"
             />
           </Box>

@@ -4,12 +4,12 @@ import { EditorScreen } from '@/components/form/EditorScreen';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FramedField } from '@/components/form/TextFields';
 import { useEditorForm } from '@/components/form/use-editor-form';
-import { Separated } from '@/components/Group';
 import { LabelledSegmentedControl } from '@/components/SegmentedControl';
+import { Separated } from '@/components/Separated';
 import { PersonField } from '@/features/people/PeopleFields';
 import { useIdParam } from '@/hooks/use-id-param';
 import { useRouteQuery } from '@/hooks/use-route-query';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { memberFieldsSchema, type Membership, roleSchema } from '@deskfolk/contract';
 import { useController } from 'react-hook-form';
@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AccessLevelsField } from './AccessLevelsField';
 import { ContactFields, contactListSchema } from './ContactFields';
-import { DepartmentField } from './DepartmentScreens';
+import { DepartmentField } from './DepartmentField';
 
 const memberFormSchema = memberFieldsSchema
   .omit({ contactFields: true })
@@ -48,15 +48,14 @@ function SuspensionButton({ userId, name }: { userId: string; name: string }) {
   const setStatus = (status: Membership['status']) =>
     sendMutation('updateMember', { params: { userId }, body: { status } });
 
-  async function suspendMember(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const suspendMember = () =>
+    confirmDestructiveAction({
       title: t('members.suspendTitle', { name }),
       message: t('members.suspendMessage'),
       confirmLabel: t('members.suspend'),
-      isDestructive: true,
+      onConfirm: () => setStatus('suspended'),
     });
-    if (isConfirmed) await setStatus('suspended');
-  }
+
   return isSuspended ? (
     <Button
       variant="secondary"

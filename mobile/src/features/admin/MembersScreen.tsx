@@ -1,13 +1,12 @@
 import { MemberAvatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
+import { LinkRow } from '@/components/LinkRow';
 import { PagedList } from '@/components/PagedList';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useRouteList } from '@/hooks/use-route-query';
 import type { Membership } from '@deskfolk/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInvitationAction } from './use-invitation-action';
@@ -16,7 +15,7 @@ function MembershipRow({ member }: { member: Membership }) {
   const { t } = useTranslation();
   const roleBadge = member.role === 'admin' && <Badge tone="review" label={t('roles.admin')} />;
   return (
-    <Row
+    <LinkRow
       leading={<MemberAvatar id={member.userId} />}
       title={member.displayName}
       subtitle={member.email}
@@ -27,8 +26,7 @@ function MembershipRow({ member }: { member: Membership }) {
           roleBadge
         )
       }
-      hasChevron
-      onPress={() => router.push(`/admin/members/${member.userId}`)}
+      href={`/admin/members/${member.userId}`}
     />
   );
 }

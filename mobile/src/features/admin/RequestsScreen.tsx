@@ -1,9 +1,10 @@
+import { ActionBar } from '@/components/ActionBar';
 import { Box, Inline } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
-import { ActionBar, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SupportingText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useDateFormat } from '@/hooks/use-date-format';
@@ -93,7 +94,7 @@ export function RequestsScreen() {
 
   return (
     <Screen
-      title={t('portals.requests')}
+      title={t('admin.requestsTitle')}
       actions={
         pendingIds.length > 1 && (
           <Button

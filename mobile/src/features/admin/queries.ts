@@ -1,6 +1,6 @@
-import { useHasPermission } from '@/hooks/use-portal';
-import { useRouteList } from '@/hooks/use-route-query';
-import { LIMITS } from '@deskfolk/contract';
+import { useHasPermission, usePortal, usePortals } from '@/hooks/use-portal';
+import { type QueryState, useRouteList } from '@/hooks/use-route-query';
+import { LIMITS, type Portal } from '@deskfolk/contract';
 
 export function usePendingRequests() {
   return useRouteList(
@@ -8,4 +8,8 @@ export function usePendingRequests() {
     { query: { status: 'pending', includeCount: true, limit: LIMITS.maxPageSize } },
     { enabled: useHasPermission('admin') },
   );
+}
+
+export function usePortalQuery(): QueryState<Portal> {
+  return { ...usePortals(), data: usePortal() };
 }

@@ -1,7 +1,7 @@
 import { Badge } from '@/components/Badge';
-import { Separated } from '@/components/Group';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
+import { Separated } from '@/components/Separated';
 import { Sheet } from '@/components/Sheet';
 import { SupportingText } from '@/components/Text';
 import { RESOURCE_ICONS } from '@/constants/icons';

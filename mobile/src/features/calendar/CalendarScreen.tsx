@@ -11,7 +11,8 @@ import { upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type CalendarViewProps, MonthView, WeekView } from './CalendarViews';
+import type { CalendarViewProps } from './calendar-view-props';
+import { MonthView } from './MonthView';
 import {
   buildDayRange,
   CALENDAR_VIEWS,
@@ -21,6 +22,7 @@ import {
 } from './periods';
 import { useEvents } from './queries';
 import { TimeGrid } from './TimeGrid';
+import { WeekView } from './WeekView';
 
 const VIEW_COMPONENTS: Record<CalendarView, ComponentType<CalendarViewProps>> = {
   day: TimeGrid,

@@ -1,7 +1,7 @@
 import { InstantField } from '@/components/form/DateFields';
 import { SelectField } from '@/components/form/SelectField';
 import { TitleField } from '@/components/form/TextFields';
-import { Separated } from '@/components/Group';
+import { Separated } from '@/components/Separated';
 import { PeopleField } from '@/features/people/PeopleFields';
 import { ProjectField } from '@/features/projects/ProjectField';
 import { i18n } from '@/lib/i18n';

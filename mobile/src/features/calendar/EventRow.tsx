@@ -2,6 +2,7 @@ import { PendingBadge } from '@/components/Badge';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { SIZES } from '@/constants/theme';
+import { MINUTES_PER_DAY } from '@/constants/time';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { WithPending } from '@/hooks/use-pending-records';
 import { openRecord } from '@/lib/navigation';
@@ -9,6 +10,12 @@ import { joinDetails } from '@/lib/text';
 import { type CalendarEvent, MINUTE_MS } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
 import { describeDuration } from './reminders';
+
+function getDurationMinutes({ start, end, isAllDay }: CalendarEvent): number {
+  const minutes = Math.round((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
+  // A day with a clock change lasts 23 or 25 hours.
+  return isAllDay ? Math.round(minutes / MINUTES_PER_DAY) * MINUTES_PER_DAY : minutes;
+}
 
 export function EventRow({
   event,
@@ -19,7 +26,6 @@ export function EventRow({
 }) {
   const { t } = useTranslation();
   const { formatTime, formatDay } = useDateFormat();
-  const minutes = Math.round((Date.parse(event.end) - Date.parse(event.start)) / MINUTE_MS);
   return (
     <Row
       leading={
@@ -30,7 +36,7 @@ export function EventRow({
       title={event.title}
       subtitle={joinDetails(
         showsDay && formatDay(event.start),
-        describeDuration(t, minutes),
+        describeDuration(t, getDurationMinutes(event)),
         event.attendeeIds.length > 1 &&
           t('recordCounts.person', { count: event.attendeeIds.length }),
       )}

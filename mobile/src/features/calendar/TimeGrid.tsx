@@ -2,6 +2,7 @@ import { Box, Divider, Inline } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACE } from '@/constants/theme';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 import { openRecord } from '@/lib/navigation';
@@ -12,10 +13,10 @@ import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { type EventBlock, filterEventsOnDay, layOutDay } from './day-layout';
 
-const HOURS = range(24);
+const HOURS = range(HOURS_PER_DAY);
 const MINUTES_PER_TEXT_LINE = 15;
 const FIRST_VISIBLE_HOUR = 7.75;
-const POINTS_PER_MINUTE = SIZES.hourHeight / 60;
+const POINTS_PER_MINUTE = SIZES.hourHeight / MINUTES_PER_HOUR;
 
 function EventBlockView({ block, isNarrow }: { block: EventBlock; isNarrow: boolean }) {
   const { formatRange, formatTime } = useDateFormat();
@@ -74,7 +75,7 @@ function NowLine({ day }: { day: Date }) {
       position="absolute"
       left={0}
       right={0}
-      top={(now.getHours() * 60 + now.getMinutes()) * POINTS_PER_MINUTE}
+      top={(now.getHours() * MINUTES_PER_HOUR + now.getMinutes()) * POINTS_PER_MINUTE}
       height={SPACE.xxs}
       backgroundColor="danger"
     />

@@ -1,8 +1,8 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
 import { areRangesOverlapping, type CalendarEvent, type TimeRange } from '@deskfolk/contract';
 import { sortBy } from 'es-toolkit';
 import { buildDayRange } from './periods';
 
-const MINUTES_PER_DAY = 24 * 60;
 // Shorter events are drawn this long, so that their title fits and they can be pressed.
 const MIN_DRAWN_MINUTES = 30;
 
@@ -17,7 +17,7 @@ export interface EventBlock {
 
 function getMinuteOfDay(instant: string): number {
   const date = new Date(instant);
-  return date.getHours() * 60 + date.getMinutes();
+  return date.getHours() * MINUTES_PER_HOUR + date.getMinutes();
 }
 
 function clipToDay(event: CalendarEvent, dayRange: TimeRange): EventBlock {

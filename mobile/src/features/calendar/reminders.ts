@@ -1,7 +1,5 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
 import type { TFunction } from 'i18next';
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export const REMINDER_OPTIONS = [null, 0, 5, 10, 15, 30, MINUTES_PER_HOUR, MINUTES_PER_DAY];
 

@@ -1,8 +1,10 @@
+import { ActionBar } from '@/components/ActionBar';
 import { IconAvatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Row } from '@/components/Row';
-import { ActionBar, RecordLoader, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { ListHeading } from '@/components/Text';
 import { RECORD_ICONS } from '@/constants/icons';
 import { MemberRow } from '@/features/people/MemberRow';
@@ -10,7 +12,7 @@ import { PeoplePicker } from '@/features/people/PeoplePicker';
 import { useIdParam } from '@/hooks/use-id-param';
 import { useHasPermission } from '@/hooks/use-portal';
 import { useRouteList } from '@/hooks/use-route-query';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { openRecord } from '@/lib/navigation';
 import { useUserId } from '@/lib/session';
@@ -26,19 +28,16 @@ function GroupActions({ chat }: { chat: Chat }) {
   const userId = useUserId();
   const [isAdding, setIsAdding] = useState(false);
 
-  async function leaveChat(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('chats.leaveTitle', { name: chat.title }),
-        message: t('chats.leaveMessage'),
-        confirmLabel: t('common.leave'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    router.dismissAll();
-    await sendMutation('removeChatMember', { params: { id: chat.id, userId } });
-  }
+  const leaveChat = () =>
+    confirmDestructiveAction({
+      title: t('common.leaveTitle', { name: chat.title }),
+      message: t('chats.leaveMessage'),
+      confirmLabel: t('common.leave'),
+      onConfirm: async () => {
+        router.dismissAll();
+        await sendMutation('removeChatMember', { params: { id: chat.id, userId } });
+      },
+    });
 
   return (
     <ActionBar>

@@ -1,6 +1,5 @@
-import { Avatar, MemberAvatar } from '@/components/Avatar';
-import { Counter } from '@/components/Badge';
 import { Box } from '@/components/Box';
+import { Counter } from '@/components/Counter';
 import { Row } from '@/components/Row';
 import { SupportingText, Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/use-date-format';
@@ -10,16 +9,7 @@ import { useUserId } from '@/lib/session';
 import { flattenMarkdown, joinDetails } from '@/lib/text';
 import type { Chat } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
-
-export function ChatAvatar({ chat, size }: { chat: Chat; size?: 'medium' | 'huge' }) {
-  const userId = useUserId();
-  const memberId = chat.isDirect ? chat.memberIds.find((id) => id !== userId) : chat.agentId;
-  return memberId ? (
-    <MemberAvatar id={memberId} size={size} />
-  ) : (
-    <Avatar name={chat.title} size={size} />
-  );
-}
+import { ChatAvatar } from './ChatAvatar';
 
 function useLastMessageLine({ lastMessage, kind, isDirect }: Chat): string {
   const { t } = useTranslation();

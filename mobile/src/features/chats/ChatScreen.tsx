@@ -1,7 +1,8 @@
 import { Box, Inline } from '@/components/Box';
 import { Empty } from '@/components/Empty';
 import { QueryView } from '@/components/QueryView';
-import { RecordLoader, Screen } from '@/components/Screen';
+import { RecordLoader } from '@/components/RecordLoader';
+import { Screen } from '@/components/Screen';
 import { SupportingText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { AgentAccessButton } from '@/features/agents/AgentAccessButton';
@@ -14,7 +15,7 @@ import type { Chat, Message } from '@deskfolk/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChatAvatar } from './ChatRow';
+import { ChatAvatar } from './ChatAvatar';
 import { ChatTimeline } from './ChatTimeline';
 import { Composer } from './Composer';
 import { useChat, useChatHistory, useQueuedMessages } from './queries';

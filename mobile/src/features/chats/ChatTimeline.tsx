@@ -6,7 +6,8 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageRow, QueuedMessageRow } from './MessageRow';
+import { MessageRow } from './MessageRow';
+import { QueuedMessageRow } from './QueuedMessageRow';
 import type { TimelineItem } from './timeline-items';
 
 function DividerLine({ label, isUnread }: { label: string; isUnread?: boolean }) {

@@ -1,87 +1,19 @@
 import { MemberAvatar } from '@/components/Avatar';
-import { PendingBadge } from '@/components/Badge';
 import { Box, Inline } from '@/components/Box';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
-import { MenuSheet } from '@/components/Menu';
 import { SupportingText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { AVATAR_SIZES, SIZES } from '@/constants/theme';
+import { AVATAR_SIZES } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNames } from '@/hooks/use-names';
-import { useHasPermission } from '@/hooks/use-portal';
-import { copyText } from '@/lib/clipboard';
-import { requestConfirmation } from '@/lib/confirmation';
-import { describeErrorCode } from '@/lib/i18n';
-import { sendMutation } from '@/lib/mutation';
-import { discardOutboxItem, retryOutboxItem } from '@/lib/outbox/sender';
 import { useUserId } from '@/lib/session';
 import { joinDetails } from '@/lib/text';
 import type { Message } from '@deskfolk/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueuedAttachment, SentAttachment } from './Attachments';
-import type { QueuedMessageItem } from './queries';
-
-function Bubble({ text, isOwn }: { text: string; isOwn: boolean }) {
-  return (
-    <Box
-      paddingHorizontal="lg"
-      paddingVertical="md"
-      borderRadius="card"
-      borderBottomRightRadius={isOwn ? 'tail' : 'card'}
-      borderTopLeftRadius={isOwn ? 'card' : 'tail'}
-      backgroundColor={isOwn ? 'ink' : 'fill'}
-    >
-      <Text color={isOwn ? 'page' : 'ink'}>{text}</Text>
-    </Box>
-  );
-}
-
-function MessageMenu({ message, onClose }: { message: Message; onClose(): void }) {
-  const { t } = useTranslation();
-  const { formatDateTime } = useDateFormat();
-  const isOwn = useUserId() === message.authorId;
-  const canChange = useHasPermission('chats.write') && isOwn;
-
-  async function deleteMessage(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('chats.deleteMessageTitle'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
-      await sendMutation('deleteMessage', { params: { id: message.id } });
-    }
-  }
-  return (
-    <MenuSheet
-      title={formatDateTime(message.createdAt)}
-      onClose={onClose}
-      items={[
-        message.text !== '' && {
-          icon: 'copy-outline',
-          title: t('common.copy'),
-          onPress: () => copyText(message.text),
-        },
-        canChange && {
-          icon: 'create-outline',
-          title: t('common.edit'),
-          onPress: () => router.push(`/chats/${message.chatId}/messages/${message.id}`),
-        },
-        canChange && {
-          icon: 'trash-outline',
-          title: t('common.delete'),
-          isDestructive: true,
-          onPress: deleteMessage,
-        },
-      ]}
-    />
-  );
-}
+import { SentAttachment } from './Attachments';
+import { Bubble } from './Bubble';
+import { MessageMenu } from './MessageMenu';
 
 function AuthorLine({ message, isOwn }: { message: Message; isOwn: boolean }) {
   const { t } = useTranslation();
@@ -90,7 +22,7 @@ function AuthorLine({ message, isOwn }: { message: Message; isOwn: boolean }) {
   const getName = useNames([message.authorId, requesterId]);
   const name = getName(message.authorId);
   const author = requesterId
-    ? t('chats.agentFor', { name, requester: getName(requesterId) })
+    ? t('agents.forRequester', { name, requester: getName(requesterId) })
     : name;
   return (
     <Text variant="caption" color="muted" numberOfLines={1} paddingHorizontal="xs">
@@ -156,45 +88,5 @@ export function MessageRow({ message, showsAuthor }: { message: Message; showsAu
         <MessageMenu message={message} onClose={() => setMenuMessageId(null)} />
       )}
     </Inline>
-  );
-}
-
-export function QueuedMessageRow({ item }: { item: QueuedMessageItem }) {
-  const { t } = useTranslation();
-  return (
-    <Box alignItems="flex-end" gap="xs" paddingVertical="xs" paddingLeft={SIZES.labelColumn}>
-      {item.attachments.map((attachment) => (
-        <QueuedAttachment key={attachment.id} attachment={attachment} />
-      ))}
-      <Box maxWidth="100%">
-        {item.request.text !== '' && <Bubble text={item.request.text} isOwn />}
-      </Box>
-      {item.errorCode ? (
-        <>
-          <FieldError message={describeErrorCode(t, item.errorCode)} />
-          <Inline>
-            <Button
-              isSmall
-              variant="secondary"
-              label={t('common.delete')}
-              onPress={() => discardOutboxItem(item)}
-            />
-            <Button isSmall label={t('common.retry')} onPress={() => retryOutboxItem(item)} />
-          </Inline>
-        </>
-      ) : (
-        <Inline>
-          {item.attachments.length > 0 && (
-            <Button
-              variant="link"
-              isSmall
-              label={t('common.cancel')}
-              onPress={() => discardOutboxItem(item)}
-            />
-          )}
-          <PendingBadge />
-        </Inline>
-      )}
-    </Box>
   );
 }

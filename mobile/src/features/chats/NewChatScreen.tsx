@@ -1,9 +1,9 @@
 import { Avatar, IconAvatar, MemberAvatar } from '@/components/Avatar';
-import { Separated } from '@/components/Group';
 import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { Separated } from '@/components/Separated';
 import { ListHeading } from '@/components/Text';
 import { openAgentChat, useUsableAgents } from '@/features/agents/queries';
 import { ProjectSheet } from '@/features/projects/ProjectSheet';

@@ -3,7 +3,8 @@ import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { QueryView } from '@/components/QueryView';
-import { RecordLoader, Screen } from '@/components/Screen';
+import { RecordLoader } from '@/components/RecordLoader';
+import { Screen } from '@/components/Screen';
 import { Eyebrow, SupportingText, Text } from '@/components/Text';
 import { TimelineEntry } from '@/components/Timeline';
 import { MemberRow } from '@/features/people/MemberRow';
@@ -15,7 +16,7 @@ import { joinDetails } from '@/lib/text';
 import { type Decision, type DecisionHistory, listReferencedUserIds } from '@deskfolk/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DecisionStatusBadge } from './DecisionList';
+import { DecisionStatusBadge } from './DecisionStatusBadge';
 import { useDecision } from './queries';
 
 function HistoryEntry({ entry }: { entry: DecisionHistory }) {
@@ -29,7 +30,7 @@ function HistoryEntry({ entry }: { entry: DecisionHistory }) {
     ...listReferencedUserIds(changes.after),
   ]);
   const name = agentId
-    ? t('chats.agentFor', { name: getName(agentId), requester: getName(changedBy) })
+    ? t('agents.forRequester', { name: getName(agentId), requester: getName(changedBy) })
     : getName(changedBy);
   return (
     <TimelineEntry

@@ -4,7 +4,8 @@ import { Screen } from '@/components/Screen';
 import { useActiveProjects } from '@/features/projects/queries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DecisionList, useNewDecisionAction } from './DecisionList';
+import { DecisionList } from './DecisionList';
+import { useNewDecisionAction } from './use-new-decision-action';
 
 export function DecisionsScreen() {
   const { t } = useTranslation();

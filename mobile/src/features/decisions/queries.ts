@@ -1,9 +1,6 @@
 import { type PendingRules, usePendingList, usePendingRecord } from '@/hooks/use-pending-records';
 import { useRouteList, useRouteQuery } from '@/hooks/use-route-query';
-import { callApi } from '@/lib/api';
-import { saveTextEdit } from '@/lib/conflicts';
-import { sendMutation } from '@/lib/mutation';
-import { getSessionScope } from '@/lib/session';
+import { updateVersionedRecord } from '@/lib/conflicts';
 import type { Decision, DecisionQuery, DecisionUpdate } from '@deskfolk/contract';
 
 const PENDING_RULES: PendingRules<Decision> = {
@@ -36,12 +33,5 @@ export function useDecision(id: string) {
 }
 
 export function updateDecision(decision: Decision, changes: DecisionUpdate): Promise<void> {
-  const params = { id: decision.id };
-  return saveTextEdit({
-    baseVersion: 'statement' in changes ? decision.version : undefined,
-    sendEdit: (baseVersion) =>
-      sendMutation('updateDecision', { params, body: { ...changes, baseVersion } }),
-    fetchCurrentText: async () =>
-      (await callApi(getSessionScope(), 'getDecision', { params })).statement,
-  });
+  return updateVersionedRecord('updateDecision', decision, changes);
 }

@@ -1,37 +1,12 @@
 import type { ButtonProps } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { RESOURCE_ICONS } from '@/constants/icons';
-import { useHasPermission } from '@/hooks/use-portal';
 import { useRouteList } from '@/hooks/use-route-query';
-import type { PickedFile } from '@/lib/files/picking';
-import { getSessionScope, isSameScope, useSession } from '@/lib/session';
-import { useState } from 'react';
+import { isSameScope, useSession } from '@/lib/session';
 import { useTranslation } from 'react-i18next';
-import { FileRow, UploadRow } from './FileRows';
-import { FileSourceSheet } from './FileSourceSheet';
-import { startUpload, useUploads } from './uploads';
-
-/** The upload button's props, false without the permission, and the sheet that it opens. */
-export function useUploadAction(projectId?: string) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('files.upload');
-  const note = projectId ? t('files.projectVisibility') : t('files.portalVisibility');
-  const uploadFiles = (files: PickedFile[]) =>
-    files.forEach((file) => void startUpload({ file, projectId, scope: getSessionScope() }));
-
-  return {
-    uploadAction: useHasPermission('files.write') && { label, onPress: () => setIsOpen(true) },
-    uploadSheet: isOpen && (
-      <FileSourceSheet
-        title={label}
-        note={note}
-        onPick={uploadFiles}
-        onClose={() => setIsOpen(false)}
-      />
-    ),
-  };
-}
+import { FileRow } from './FileRow';
+import { UploadRow } from './UploadRow';
+import { useUploads } from './uploads';
 
 export function FileList({
   projectId,

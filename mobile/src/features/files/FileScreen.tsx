@@ -1,9 +1,10 @@
 import { IconButton } from '@/components/IconButton';
 import { MenuButton } from '@/components/Menu';
-import { RecordLoader, Screen } from '@/components/Screen';
+import { RecordLoader } from '@/components/RecordLoader';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIdParam } from '@/hooks/use-id-param';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { goBack } from '@/lib/navigation';
 import type { PortalFile } from '@deskfolk/contract';
@@ -17,18 +18,15 @@ function FileViewer({ file }: { file: PortalFile }) {
   const { t } = useTranslation();
   const isBrowser = Platform.OS === 'web';
 
-  async function deleteFile(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('files.deleteTitle'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    goBack();
-    await sendMutation('deleteFile', { params: { id: file.id } });
-  }
+  const deleteFile = () =>
+    confirmDestructiveAction({
+      title: t('files.deleteTitle'),
+      confirmLabel: t('common.delete'),
+      onConfirm: async () => {
+        goBack();
+        await sendMutation('deleteFile', { params: { id: file.id } });
+      },
+    });
 
   return (
     <Screen

@@ -1,5 +1,5 @@
-import { Separated } from '@/components/Group';
 import { Row } from '@/components/Row';
+import { Separated } from '@/components/Separated';
 import { Sheet } from '@/components/Sheet';
 import { SupportingText } from '@/components/Text';
 import { pickDocuments, type PickedFile, pickImages } from '@/lib/files/picking';
@@ -16,7 +16,7 @@ interface FileSourceSheetProps {
 export function FileSourceSheet({ title, note, onPick, onClose }: FileSourceSheetProps) {
   const { t } = useTranslation();
   // The sheet closes afterwards: iOS cannot present a picker from a dialog that is being dismissed.
-  const pickFrom = (pickFiles: () => Promise<PickedFile[]>) =>
+  const openPicker = (pickFiles: () => Promise<PickedFile[]>) =>
     pickFiles().then(onPick).finally(onClose);
   return (
     <Sheet title={title} onClose={onClose}>
@@ -25,12 +25,12 @@ export function FileSourceSheet({ title, note, onPick, onClose }: FileSourceShee
         <Row
           icon="document-outline"
           title={t('files.pickDocument')}
-          onPress={() => pickFrom(pickDocuments)}
+          onPress={() => openPicker(pickDocuments)}
         />
         <Row
           icon="image-outline"
           title={t('files.pickPhoto')}
-          onPress={() => pickFrom(pickImages)}
+          onPress={() => openPicker(pickImages)}
         />
       </Separated>
     </Sheet>

@@ -3,7 +3,8 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FileList, useUploadAction } from './FileList';
+import { FileList } from './FileList';
+import { useUploadAction } from './use-upload-action';
 
 export function FilesScreen() {
   const { t } = useTranslation();

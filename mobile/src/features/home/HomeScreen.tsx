@@ -1,13 +1,13 @@
 import { WIDGET_CARDS } from '@/cards/registry';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Card';
 import { Empty } from '@/components/Empty';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SPACE } from '@/constants/theme';
 import { useUsableAgents } from '@/features/agents/queries';
-import { InboxButton } from '@/features/notifications/InboxScreen';
+import { InboxButton } from '@/features/notifications/InboxButton';
 import { PortalSwitcher } from '@/features/portals/PortalSwitcher';
 import { useActiveProjects } from '@/features/projects/queries';
 import { listProposedActions, useWaitingRuns } from '@/features/runs/queries';

@@ -10,6 +10,7 @@ export function useWidgetTypes(): QueryState<WidgetType[]> {
   const availableTypes = useAvailableWidgetTypes();
   const queued = useOutboxItems()
     .filter((item) => item.name === 'replaceWidgets')
+    .filter((item) => !item.errorCode)
     .at(-1);
   const types = queued?.request.body.types ?? query.data?.items.map((widget) => widget.type);
   return { ...query, data: types?.filter((type) => availableTypes.includes(type)) };

@@ -1,24 +1,33 @@
-import { Notice } from '@/components/Card';
 import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Row } from '@/components/Row';
-import { RecordLoader, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useIdParam } from '@/hooks/use-id-param';
+import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useHasPermission } from '@/hooks/use-portal';
 import { useRouteQuery } from '@/hooks/use-route-query';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 import type { Integration } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
 import { AgentGrants } from './AgentGrants';
-import { IntegrationRow } from './IntegrationsScreen';
+import { IntegrationRow } from './IntegrationRow';
 
 function AdminControls({ integration }: { integration: Integration }) {
   const { t } = useTranslation();
   const params = { id: integration.id };
-  const isEnabled = integration.status !== 'disabled';
+  const [isEnabled, setIsEnabled] = useOptimisticValue(
+    integration.status !== 'disabled',
+    (enabled) => sendMutation('updateIntegration', { params, body: { enabled } }),
+  );
+  const [grantedAgentIds, setGrantedAgentIds] = useOptimisticValue(
+    integration.agentIds,
+    (agentIds) => sendMutation('updateIntegration', { params, body: { agentIds } }),
+  );
 
   async function testIntegration(): Promise<void> {
     const { errorCode } = await sendMutation('testIntegration', { params });
@@ -29,33 +38,27 @@ function AdminControls({ integration }: { integration: Integration }) {
     );
   }
 
-  async function removeIntegration(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('people.removeTitle', { name: integration.name }),
-        confirmLabel: t('common.remove'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    goBack();
-    await sendMutation('deleteIntegration', { params });
-  }
+  const removeIntegration = () =>
+    confirmDestructiveAction({
+      title: t('common.removeTitle', { name: integration.name }),
+      confirmLabel: t('common.remove'),
+      onConfirm: async () => {
+        goBack();
+        await sendMutation('deleteIntegration', { params });
+      },
+    });
 
   return (
     <>
       {integration.kind === 'mcp' && (
-        <AgentGrants
-          agentIds={integration.agentIds}
-          onChange={(agentIds) => sendMutation('updateIntegration', { params, body: { agentIds } })}
-        />
+        <AgentGrants agentIds={grantedAgentIds} onChange={setGrantedAgentIds} />
       )}
       <Group>
         <SwitchRow
           icon="power-outline"
           title={t('fields.enabled')}
           value={isEnabled}
-          onChange={(enabled) => sendMutation('updateIntegration', { params, body: { enabled } })}
+          onChange={setIsEnabled}
         />
         {isEnabled && (
           <Row icon="sync-outline" title={t('integrations.test')} onPress={testIntegration} />

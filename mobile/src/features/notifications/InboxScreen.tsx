@@ -8,10 +8,9 @@ import { SupportingText } from '@/components/Text';
 import { SIZES } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useName } from '@/hooks/use-names';
-import { useRouteList, useRouteQuery } from '@/hooks/use-route-query';
+import { useRouteList } from '@/hooks/use-route-query';
 import { sendMutation } from '@/lib/mutation';
 import type { Notification } from '@deskfolk/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { openNotification } from './open-notification';
 
@@ -47,21 +46,6 @@ function NotificationRow({ notification }: { notification: Notification }) {
         </Box>
       }
       onPress={() => openNotification(notification)}
-    />
-  );
-}
-
-export function InboxButton() {
-  const { t } = useTranslation();
-  const unread = useRouteQuery('listNotifications', {
-    query: { unread: true, includeCount: true, limit: 1 },
-  });
-  return (
-    <IconButton
-      icon="notifications-outline"
-      label={t('notifications.title')}
-      count={unread.data?.totalCount}
-      onPress={() => router.push('/notifications')}
     />
   );
 }

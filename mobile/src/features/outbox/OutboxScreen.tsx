@@ -3,7 +3,7 @@ import { Inline } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Empty } from '@/components/Empty';
-import { FieldError } from '@/components/Field';
+import { FieldError } from '@/components/FieldError';
 import { Screen } from '@/components/Screen';
 import { Eyebrow, Text } from '@/components/Text';
 import { copyText } from '@/lib/clipboard';

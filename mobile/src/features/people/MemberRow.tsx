@@ -4,7 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { useName } from '@/hooks/use-names';
 import { useHasPermission } from '@/hooks/use-portal';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { openRecord } from '@/lib/navigation';
 import { useTranslation } from 'react-i18next';
 
@@ -21,16 +21,13 @@ export function MemberRow({ userId, subtitle, onRemove }: MemberRowProps) {
   const name = useName(userId);
   const canOpenCard = useHasPermission('people.read');
 
-  async function removeMember(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: t('people.removeTitle', { name }),
-        confirmLabel: t('common.remove'),
-        isDestructive: true,
-      })
-    )
-      await onRemove?.();
-  }
+  const removeMember = () =>
+    confirmDestructiveAction({
+      title: t('common.removeTitle', { name }),
+      confirmLabel: t('common.remove'),
+      onConfirm: () => onRemove?.(),
+    });
+
   return (
     <Inline>
       <Box flex={1}>

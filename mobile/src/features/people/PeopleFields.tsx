@@ -1,4 +1,5 @@
-import { FieldRow, ValueButton } from '@/components/form/FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
+import { ValueButton } from '@/components/form/ValueButton';
 import { useNames } from '@/hooks/use-names';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';

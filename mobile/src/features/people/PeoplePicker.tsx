@@ -1,9 +1,9 @@
+import { ActionBar } from '@/components/ActionBar';
 import { MemberAvatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { PickerModal } from '@/components/PickerModal';
 import { Row } from '@/components/Row';
-import { ActionBar } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { SupportingText } from '@/components/Text';
 import { useRouteList } from '@/hooks/use-route-query';

@@ -1,13 +1,13 @@
 import { MemberAvatar } from '@/components/Avatar';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Separated } from '@/components/Group';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { Separated } from '@/components/Separated';
 import { SIZES, SPACE } from '@/constants/theme';
 import { useHasPermission } from '@/hooks/use-portal';
 import { useRouteList } from '@/hooks/use-route-query';

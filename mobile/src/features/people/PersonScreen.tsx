@@ -1,9 +1,11 @@
+import { ActionBar } from '@/components/ActionBar';
 import { MemberAvatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { PageHeading } from '@/components/PageHeading';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Row } from '@/components/Row';
-import { ActionBar, RecordLoader, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import type { IconName } from '@/constants/icons';
 import { useIdParam } from '@/hooks/use-id-param';
 import { usePermissions } from '@/hooks/use-portal';
@@ -83,7 +85,7 @@ function EmployeeCard({ person }: { person: User }) {
         subtitle={joinDetails(person.title, department?.name)}
       />
       <Group label={t('people.contact')}>
-        <ContactRow label={t('signIn.email')} value={person.email} />
+        <ContactRow label={t('people.email')} value={person.email} />
         {Object.entries(person.contactFields).map(([label, value]) => (
           <ContactRow key={label} label={label} value={value} />
         ))}

@@ -1,10 +1,11 @@
+import { ActionBar } from '@/components/ActionBar';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
-import { Separated } from '@/components/Group';
 import { PageHeading } from '@/components/PageHeading';
 import { QueryView } from '@/components/QueryView';
-import { ActionBar, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { Separated } from '@/components/Separated';
 import { Eyebrow } from '@/components/Text';
 import { NamePrompt } from '@/features/account/NamePrompt';
 import { useAccount } from '@/features/account/queries';

@@ -1,7 +1,7 @@
 import { Inline } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Separated } from '@/components/Group';
 import { Icon } from '@/components/Icon';
+import { Separated } from '@/components/Separated';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -1,4 +1,5 @@
-import { FieldRow, ValueButton } from '@/components/form/FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
+import { ValueButton } from '@/components/form/ValueButton';
 import { useHasPermission } from '@/hooks/use-portal';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';

@@ -2,23 +2,22 @@ import { Badge } from '@/components/Badge';
 import { Inline } from '@/components/Box';
 import { Chip, ChipBar } from '@/components/Chip';
 import { MenuButton } from '@/components/Menu';
-import { RecordLoader, Screen } from '@/components/Screen';
+import { RecordLoader } from '@/components/RecordLoader';
+import { Screen } from '@/components/Screen';
 import { useIdParam } from '@/hooks/use-id-param';
 import { usePermissions } from '@/hooks/use-portal';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDestructiveAction, requestConfirmation } from '@/lib/confirmation';
 import { goBack } from '@/lib/navigation';
 import { useUserId } from '@/lib/session';
 import { without } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ProjectDecisionsTab } from './ProjectDecisionsTab';
+import { ProjectFilesTab } from './ProjectFilesTab';
+import { ProjectMembersTab } from './ProjectMembersTab';
+import { ProjectNotesTab } from './ProjectNotesTab';
+import { ProjectResultsTab } from './ProjectResultsTab';
 import type { ProjectTabProps } from './ProjectTabLayout';
-import {
-  ProjectDecisionsTab,
-  ProjectFilesTab,
-  ProjectMembersTab,
-  ProjectNotesTab,
-  ProjectResultsTab,
-} from './ProjectTabs';
 import { ProjectTasksTab } from './ProjectTasksTab';
 import { updateProject, useProject } from './queries';
 
@@ -45,18 +44,15 @@ function ProjectMenu({ project }: ProjectTabProps) {
     if (isConfirmed) await updateProject(project, { status: 'archived' });
   }
 
-  async function leaveProject(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('chats.leaveTitle', { name: project.name }),
-        confirmLabel: t('common.leave'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    goBack();
-    await updateProject(project, { memberIds: without(project.memberIds, userId) });
-  }
+  const leaveProject = () =>
+    confirmDestructiveAction({
+      title: t('common.leaveTitle', { name: project.name }),
+      confirmLabel: t('common.leave'),
+      onConfirm: async () => {
+        goBack();
+        await updateProject(project, { memberIds: without(project.memberIds, userId) });
+      },
+    });
 
   return (
     <MenuButton

@@ -1,9 +1,9 @@
 import { Avatar, IconAvatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
-import { Separated } from '@/components/Group';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
+import { Separated } from '@/components/Separated';
 import { Sheet } from '@/components/Sheet';
 import { useTranslation } from 'react-i18next';
 import { useActiveProjects } from './queries';

@@ -1,6 +1,6 @@
+import { ActionBar } from '@/components/ActionBar';
 import { Box } from '@/components/Box';
 import { Button, type ButtonProps } from '@/components/Button';
-import { ActionBar } from '@/components/Screen';
 import { AskAgentButton } from '@/features/agents/AskAgentButton';
 import type { Project } from '@deskfolk/contract';
 import type { ReactNode } from 'react';

@@ -1,10 +1,7 @@
 import { type PendingRules, usePendingList, usePendingRecord } from '@/hooks/use-pending-records';
 import { useHasPermission } from '@/hooks/use-portal';
 import { useRouteList, useRouteQuery } from '@/hooks/use-route-query';
-import { callApi } from '@/lib/api';
-import { saveTextEdit } from '@/lib/conflicts';
-import { sendMutation } from '@/lib/mutation';
-import { getSessionScope } from '@/lib/session';
+import { updateVersionedRecord } from '@/lib/conflicts';
 import type { Project, ProjectUpdate, RouteRequest } from '@deskfolk/contract';
 
 const PENDING_RULES: PendingRules<Project> = {
@@ -54,13 +51,5 @@ export function useProject(id: string) {
 }
 
 export function updateProject(project: Project, changes: ProjectUpdate): Promise<void> {
-  const params = { id: project.id };
-  const textField = 'contextNotes' in changes ? 'contextNotes' : 'description';
-  return saveTextEdit({
-    baseVersion: textField in changes ? project.version : undefined,
-    sendEdit: (baseVersion) =>
-      sendMutation('updateProject', { params, body: { ...changes, baseVersion } }),
-    fetchCurrentText: async () =>
-      (await callApi(getSessionScope(), 'getProject', { params }))[textField],
-  });
+  return updateVersionedRecord('updateProject', project, changes);
 }

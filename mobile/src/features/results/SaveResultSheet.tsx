@@ -1,6 +1,6 @@
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';

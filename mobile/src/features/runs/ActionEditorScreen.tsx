@@ -2,12 +2,12 @@ import { EditorLoader } from '@/components/form/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { LongTextField, TitleField } from '@/components/form/TextFields';
 import { useEditorForm } from '@/components/form/use-editor-form';
-import { Separated } from '@/components/Group';
+import { Separated } from '@/components/Separated';
 import { SupportingText } from '@/components/Text';
 import { EventFormFields, eventFormSchema } from '@/features/calendar/EventFormFields';
-import { DecisionFormFields, decisionFormSchema } from '@/features/decisions/DecisionEditorScreens';
-import { ProjectFormFields } from '@/features/projects/ProjectEditorScreens';
+import { DecisionFormFields, decisionFormSchema } from '@/features/decisions/DecisionFormFields';
 import { ProjectField } from '@/features/projects/ProjectField';
+import { ProjectFormFields } from '@/features/projects/ProjectFormFields';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { TaskFormFields, taskFormSchema } from '@/features/tasks/TaskFormFields';
 import { selectRecord } from '@/hooks/use-route-query';
@@ -84,7 +84,7 @@ function ActionEditor({ action, schema, Fields }: ActionForm & { action: AgentAc
   const form = useEditorForm(schema, preview.after ?? {});
   return (
     <EditorScreen
-      title={t('cards.editProposal')}
+      title={t('runs.editProposal')}
       form={form}
       onSave={(_values, payload) =>
         sendMutation('editAction', { params: { id: action.id }, body: { payload } })

@@ -1,29 +1,11 @@
 import { MemberAvatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Row } from '@/components/Row';
-import type { Tone } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useName } from '@/hooks/use-names';
 import { joinDetails } from '@/lib/text';
-import type { AgentRun, RunStatus } from '@deskfolk/contract';
+import type { AgentRun } from '@deskfolk/contract';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { useIsRunSilent } from './use-is-run-silent';
-
-const STATUS_TONES: Record<RunStatus, Tone> = {
-  queued: 'neutral',
-  running: 'review',
-  awaiting_approval: 'review',
-  done: 'success',
-  failed: 'danger',
-  cancelled: 'neutral',
-};
-
-export function RunStatusBadge({ run }: { run: AgentRun }) {
-  const { t } = useTranslation();
-  const status = useIsRunSilent(run) ? 'failed' : run.status;
-  return <Badge tone={STATUS_TONES[status]} label={t(`runStatuses.${status}`)} />;
-}
+import { RunStatusBadge } from './RunStatusBadge';
 
 export function RunRow({ run }: { run: AgentRun }) {
   const { formatRecent } = useDateFormat();

@@ -1,14 +1,16 @@
 import { listRunCards } from '@/cards/chat-cards';
 import { ProgressCard } from '@/cards/ProgressCard';
 import { ChatCardView } from '@/cards/registry';
+import { ActionBar } from '@/components/ActionBar';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Group } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Markdown } from '@/components/Markdown';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Row } from '@/components/Row';
-import { ActionBar, RecordLoader, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Eyebrow, Text } from '@/components/Text';
 import { useIdParam } from '@/hooks/use-id-param';
 import { useName } from '@/hooks/use-names';
@@ -17,7 +19,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRun } from './queries';
-import { RunStatusBadge } from './RunRow';
+import { RunStatusBadge } from './RunStatusBadge';
 import { RunTimeline } from './RunTimeline';
 
 function TechnicalText({ title, text }: { title: string; text: string }) {
@@ -65,7 +67,7 @@ function RunDetails({ run }: { run: AgentRun }) {
       {isRunActive(run.status) && <ProgressCard run={run} />}
       {run.resultText && !run.resultText.startsWith(REFUSAL_PREFIX) && (
         <Card>
-          <Eyebrow>{t('cards.result')}</Eyebrow>
+          <Eyebrow>{t('results.result')}</Eyebrow>
           <Markdown text={run.resultText} />
         </Card>
       )}

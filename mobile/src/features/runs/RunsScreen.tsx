@@ -1,6 +1,7 @@
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { FilterBar } from '@/components/SegmentedControl';
+import { useUsableAgents } from '@/features/agents/queries';
 import { useRouteList } from '@/hooks/use-route-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -12,11 +13,12 @@ const RUN_FILTERS = ['all', 'waiting'] as const;
 export function RunsScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof RUN_FILTERS)[number]>('all');
+  const canAskAgent = useUsableAgents().length > 0;
   const list = useRouteList('listRuns', {
     query: { status: filter === 'waiting' ? 'awaiting_approval' : undefined },
   });
   return (
-    <Screen title={t('widgets.agent_runs')}>
+    <Screen title={t('runs.listTitle')}>
       <FilterBar
         label={t('common.show')}
         value={filter}
@@ -33,7 +35,10 @@ export function RunsScreen() {
             : {
                 icon: 'mark',
                 message: t('runs.empty'),
-                action: { label: t('agents.ask'), onPress: () => router.push('/chats/new') },
+                action: canAskAgent && {
+                  label: t('agents.ask'),
+                  onPress: () => router.push('/chats/new'),
+                },
               }
         }
       />

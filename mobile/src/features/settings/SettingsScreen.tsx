@@ -1,15 +1,15 @@
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Group } from '@/components/Group';
+import { LinkRow } from '@/components/LinkRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { DeviceGroup } from '@/features/account/AccountScreen';
+import { DeviceGroup } from '@/features/account/DeviceGroup';
 import { updateSettings } from '@/features/account/queries';
 import { confirmAndSignOut } from '@/features/account/sign-out';
 import { useHasPermission } from '@/hooks/use-portal';
 import { THEME_PREFERENCES, usePreferences } from '@/lib/preferences';
 import { selectPortal } from '@/lib/session';
 import { type Locale, localeSchema } from '@deskfolk/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 // Each language is named in itself, so that it can be found from any other.
@@ -23,19 +23,11 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')} isScrollable>
       <Group label={t('settings.preferences')}>
-        {canUseAgents && (
-          <Row
-            icon="mark"
-            title={t('settings.ai')}
-            hasChevron
-            onPress={() => router.push('/settings/ai')}
-          />
-        )}
-        <Row
+        {canUseAgents && <LinkRow icon="mark" title={t('settings.ai')} href="/settings/ai" />}
+        <LinkRow
           icon="notifications-outline"
           title={t('notifications.title')}
-          hasChevron
-          onPress={() => router.push('/settings/notifications')}
+          href="/settings/notifications"
         />
         <ChoiceRow
           icon="language-outline"
@@ -56,12 +48,7 @@ export function SettingsScreen() {
       </Group>
       <DeviceGroup />
       <Group>
-        <Row
-          icon="person-outline"
-          title={t('account.title')}
-          hasChevron
-          onPress={() => router.push('/account')}
-        />
+        <LinkRow icon="person-outline" title={t('account.title')} href="/account" />
         <Row
           icon="swap-horizontal-outline"
           title={t('portals.switch')}

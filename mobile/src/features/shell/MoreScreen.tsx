@@ -1,13 +1,12 @@
 import { MemberAvatar } from '@/components/Avatar';
-import { Counter } from '@/components/Badge';
+import { Counter } from '@/components/Counter';
 import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
+import { LinkRow } from '@/components/LinkRow';
 import { Screen } from '@/components/Screen';
 import { RESOURCE_ICONS } from '@/constants/icons';
 import { useAccount } from '@/features/account/queries';
 import { usePendingRequests } from '@/features/admin/queries';
 import { usePermissions } from '@/hooks/use-portal';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 export function MoreScreen() {
@@ -20,12 +19,11 @@ export function MoreScreen() {
     <Screen kind="tab" title={t('tabs.more')} isScrollable>
       <Group>
         {account && (
-          <Row
+          <LinkRow
             leading={<MemberAvatar id={account.id} />}
             title={account.displayName}
             subtitle={account.email}
-            hasChevron
-            onPress={() => router.push('/account')}
+            href="/account"
           />
         )}
       </Group>
@@ -33,29 +31,22 @@ export function MoreScreen() {
         {(['files', 'decisions', 'people', 'integrations'] as const)
           .filter((section) => permissions.includes(`${section}.read`))
           .map((section) => (
-            <Row
+            <LinkRow
               key={section}
               icon={RESOURCE_ICONS[section]}
               title={t(`resources.${section}`)}
-              hasChevron
-              onPress={() => router.push(`/${section}`)}
+              href={`/${section}`}
             />
           ))}
       </Group>
       <Group label={t('more.manage')}>
-        <Row
-          icon="settings-outline"
-          title={t('settings.title')}
-          hasChevron
-          onPress={() => router.push('/settings')}
-        />
+        <LinkRow icon="settings-outline" title={t('settings.title')} href="/settings" />
         {permissions.includes('admin') && (
-          <Row
+          <LinkRow
             icon="shield-checkmark-outline"
             title={t('admin.title')}
             trailing={<Counter count={pendingRequestCount} />}
-            hasChevron
-            onPress={() => router.push('/admin')}
+            href="/admin"
           />
         )}
       </Group>

@@ -1,8 +1,9 @@
-import { Counter } from '@/components/Badge';
 import { Box, Inline } from '@/components/Box';
+import { Counter } from '@/components/Counter';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { SIZES } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { usePortal } from '@/hooks/use-portal';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +60,7 @@ export function TabButton({
           >
             {label}
           </Text>
-          <Box position="absolute" top="xxs" left="55%">
+          <Box position="absolute" top="xxs" left={SIZES.tabCounterOffset}>
             <Counter count={count} />
           </Box>
         </Box>

@@ -1,22 +1,23 @@
+import { ActionBar } from '@/components/ActionBar';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Card';
 import { Loader } from '@/components/Loader';
+import { Notice } from '@/components/Notice';
 import { PermissionNotice } from '@/components/PermissionNotice';
-import { ActionBar, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SIZES } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { describeError } from '@/lib/i18n';
+import { useMutation } from '@tanstack/react-query';
+import { CameraView, useCameraPermissions } from 'expo-camera';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet } from 'react-native';
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { prepareQrDecoder } from './qr-decoder';
 import { redeemSignInLink } from './redeem-link';
 import { parseSignInLink } from './server-address';
-import { useMutation } from '@tanstack/react-query';
-import { prepareQrDecoder } from './qr-decoder';
 
 function Scanner() {
   const { t } = useTranslation();

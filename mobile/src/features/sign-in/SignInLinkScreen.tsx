@@ -1,4 +1,4 @@
-import { Notice } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { PromptScreen } from '@/components/PromptScreen';
 import { describeError } from '@/lib/i18n';
 import { getHomeHref } from '@/lib/navigation';

@@ -22,7 +22,10 @@ export function MyTasksScreen() {
     onPress: () => router.push('/tasks/new'),
   };
   return (
-    <Screen title={t('widgets.tasks')} actions={newTask && <IconButton icon="add" {...newTask} />}>
+    <Screen
+      title={t('tasks.listTitle')}
+      actions={newTask && <IconButton icon="add" {...newTask} />}
+    >
       <FilterBar
         label={t('common.show')}
         value={status}

@@ -1,7 +1,7 @@
 import { DateField } from '@/components/form/DateFields';
 import { SelectField } from '@/components/form/SelectField';
 import { LongTextField, TitleField } from '@/components/form/TextFields';
-import { Separated } from '@/components/Group';
+import { Separated } from '@/components/Separated';
 import { PersonField } from '@/features/people/PeopleFields';
 import { ProjectField } from '@/features/projects/ProjectField';
 import {

@@ -1,9 +1,6 @@
 import { type PendingRules, usePendingList, usePendingRecord } from '@/hooks/use-pending-records';
 import { useRouteList, useRouteQuery } from '@/hooks/use-route-query';
-import { callApi } from '@/lib/api';
-import { saveTextEdit } from '@/lib/conflicts';
-import { sendMutation } from '@/lib/mutation';
-import { getSessionScope } from '@/lib/session';
+import { updateVersionedRecord } from '@/lib/conflicts';
 import type { Task, TaskQuery, TaskUpdate } from '@deskfolk/contract';
 
 export const TASK_DEFAULTS = {
@@ -52,12 +49,5 @@ export function useTask(id: string) {
 }
 
 export function updateTask(task: Task, changes: TaskUpdate): Promise<void> {
-  const params = { id: task.id };
-  return saveTextEdit({
-    baseVersion: 'description' in changes ? task.version : undefined,
-    sendEdit: (baseVersion) =>
-      sendMutation('updateTask', { params, body: { ...changes, baseVersion } }),
-    fetchCurrentText: async () =>
-      (await callApi(getSessionScope(), 'getTask', { params })).description,
-  });
+  return updateVersionedRecord('updateTask', task, changes);
 }

@@ -39,7 +39,7 @@ export function loadOutbox(): Promise<void> {
 export function saveOutboxItem(item: OutboxItem): Promise<void> {
   const writeItem = () => AsyncStorage.setItem(KEY_PREFIX + item.key, JSON.stringify(item));
   return changeItems(async (items) => {
-    // When storage is full, the cache gives way.
+    // When storage is full, the cache is evicted and the write is retried.
     await writeItem().catch(() => evictCache(0).then(writeItem));
     return [...items.filter(({ key }) => key !== item.key), item];
   });

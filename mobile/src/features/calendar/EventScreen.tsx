@@ -3,87 +3,27 @@ import { EditorLoader } from '@/components/form/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FieldRow } from '@/components/form/FieldRow';
 import { useEditorForm } from '@/components/form/use-editor-form';
-import { Group, Separated } from '@/components/Group';
+import { Group } from '@/components/Group';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Screen } from '@/components/Screen';
+import { Separated } from '@/components/Separated';
 import { SupportingText, Text } from '@/components/Text';
 import { MemberRow } from '@/features/people/MemberRow';
 import { useActiveProjects } from '@/features/projects/queries';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useIdParam } from '@/hooks/use-id-param';
-import { requestConfirmation } from '@/lib/confirmation';
-import { generateId } from '@/lib/ids';
+import { confirmDestructiveAction } from '@/lib/confirmation';
 import { sendMutation } from '@/lib/mutation';
 import { goBack } from '@/lib/navigation';
-import { ServicesContext } from '@/lib/services';
-import { useUserId } from '@/lib/session';
 import { joinDetails } from '@/lib/text';
-import { showErrorToast } from '@/lib/toast';
-import {
-  type CalendarEvent,
-  dateSchema,
-  type EventFields,
-  type TimeRange,
-} from '@deskfolk/contract';
-import { addHours } from 'date-fns/addHours';
+import { type CalendarEvent, type EventFields } from '@deskfolk/contract';
 import { addMinutes } from 'date-fns/addMinutes';
-import { isSameDay } from 'date-fns/isSameDay';
-import { parseISO } from 'date-fns/parseISO';
-import { setHours } from 'date-fns/setHours';
-import { startOfHour } from 'date-fns/startOfHour';
 import { uniq } from 'es-toolkit';
-import { useLocalSearchParams } from 'expo-router';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventFormFields, eventFormSchema } from './EventFormFields';
 import { useEvent } from './queries';
 import { describeReminder } from './reminders';
-
-const DEFAULT_START_HOUR = 9;
-const DEFAULT_DURATION_MINUTES = 30;
-
-/** The next full hour for today, and the morning for any other day. */
-function suggestRange(date: string | undefined): TimeRange {
-  const now = new Date();
-  const day = dateSchema.safeParse(date).success ? parseISO(String(date)) : now;
-  const start = isSameDay(day, now)
-    ? addHours(startOfHour(now), 1)
-    : setHours(day, DEFAULT_START_HOUR);
-  return {
-    start: start.toISOString(),
-    end: addMinutes(start, DEFAULT_DURATION_MINUTES).toISOString(),
-  };
-}
-
-/** Returns a function that registers the `Notifier`, if there is one, when a reminder is set. */
-function useReminderRegistration() {
-  const { notifier } = useContext(ServicesContext);
-  return ({ reminderMinutes }: Partial<EventFields>) => {
-    if (typeof reminderMinutes === 'number') notifier?.register().catch(showErrorToast);
-  };
-}
-
-export function NewEventScreen() {
-  const { t } = useTranslation();
-  const { date } = useLocalSearchParams<{ date?: string }>();
-  const registerForReminder = useReminderRegistration();
-  const form = useEditorForm(eventFormSchema, {
-    ...suggestRange(date),
-    title: '',
-    attendeeIds: [useUserId()],
-    projectId: null,
-    reminderMinutes: null,
-  });
-
-  function createEvent(values: EventFields): Promise<void> {
-    registerForReminder(values);
-    return sendMutation('createEvent', { body: { ...values, id: generateId('event') } });
-  }
-  return (
-    <EditorScreen title={t('calendar.new')} form={form} onSave={createEvent}>
-      <EventFormFields />
-    </EditorScreen>
-  );
-}
+import { useReminderRegistration } from './use-reminder-registration';
 
 function EventEditor({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation();
@@ -119,18 +59,16 @@ function ReadOnlyEvent({ event }: { event: CalendarEvent }) {
   );
   const project = useActiveProjects().data?.find(({ id }) => id === event.projectId);
 
-  async function leaveEvent(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('chats.leaveTitle', { name: event.title }),
-        confirmLabel: t('common.leave'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    goBack();
-    await sendMutation('leaveEvent', { params: { id: event.id } });
-  }
+  const leaveEvent = () =>
+    confirmDestructiveAction({
+      title: t('common.leaveTitle', { name: event.title }),
+      confirmLabel: t('common.leave'),
+      onConfirm: async () => {
+        goBack();
+        await sendMutation('leaveEvent', { params: { id: event.id } });
+      },
+    });
+
   return (
     <Screen title={t('calendar.event')} isScrollable>
       <Text variant="topBar">{event.title}</Text>
@@ -170,9 +108,16 @@ function ReadOnlyEvent({ event }: { event: CalendarEvent }) {
 }
 
 export function EventScreen() {
+  const query = useEvent(useIdParam());
   return (
-    <EditorLoader query={useEvent(useIdParam())}>
-      {(event) => (event.canEdit ? <EventEditor event={event} /> : <ReadOnlyEvent event={event} />)}
+    <EditorLoader query={query}>
+      {(snapshot) =>
+        snapshot.canEdit ? (
+          <EventEditor event={snapshot} />
+        ) : (
+          <RecordLoader query={query}>{(event) => <ReadOnlyEvent event={event} />}</RecordLoader>
+        )
+      }
     </EditorLoader>
   );
 }

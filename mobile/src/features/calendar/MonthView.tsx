@@ -1,54 +1,21 @@
-import { Box, Divider, Inline } from '@/components/Box';
-import { Separated } from '@/components/Group';
+import { Box, Inline } from '@/components/Box';
+import { Separated } from '@/components/Separated';
 import { ListHeading, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SIZES, SPACE } from '@/constants/theme';
+import { DAYS_PER_WEEK } from '@/constants/time';
 import { useDateFormat } from '@/hooks/use-date-format';
-import type { CalendarEvent } from '@deskfolk/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { chunk, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import type { CalendarViewProps } from './calendar-view-props';
 import { filterEventsOnDay } from './day-layout';
 import { DayNumber } from './DayNumber';
 import { EventRow } from './EventRow';
-import { TimeGrid } from './TimeGrid';
 
-const DAYS_PER_WEEK = 7;
 const MAX_DOT_COUNT = 3;
-
-export interface CalendarViewProps {
-  date: Date;
-  days: Date[];
-  events: CalendarEvent[];
-  onSelectDay(day: Date): void;
-}
-
-export function WeekView({ days, events, onSelectDay }: CalendarViewProps) {
-  const { formatPattern, formatDate } = useDateFormat();
-  return (
-    <>
-      <Inline gap={0} paddingLeft={SIZES.hourGutter} paddingRight="xs" paddingBottom="xs">
-        {days.map((day) => (
-          <Touchable
-            key={day.getTime()}
-            aria-label={formatDate(day)}
-            onPress={() => onSelectDay(day)}
-            style={{ flex: 1, minWidth: 0, alignItems: 'center' }}
-          >
-            <Text variant="caption" color="muted">
-              {formatPattern(day, 'EEE')}
-            </Text>
-            <DayNumber day={day} isSelected={false} />
-          </Touchable>
-        ))}
-      </Inline>
-      <Divider />
-      <TimeGrid days={days} events={events} />
-    </>
-  );
-}
 
 function MonthCell({
   day,

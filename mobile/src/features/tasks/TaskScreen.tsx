@@ -2,41 +2,18 @@ import { EditorLoader } from '@/components/form/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FieldRow } from '@/components/form/FieldRow';
 import { useEditorForm } from '@/components/form/use-editor-form';
-import { Separated } from '@/components/Group';
+import { RecordLoader } from '@/components/RecordLoader';
 import { Screen } from '@/components/Screen';
+import { Separated } from '@/components/Separated';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useIdParam } from '@/hooks/use-id-param';
 import { useName } from '@/hooks/use-names';
-import { generateId } from '@/lib/ids';
 import { sendMutation } from '@/lib/mutation';
-import { useUserId } from '@/lib/session';
 import type { Task } from '@deskfolk/contract';
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { TASK_DEFAULTS, updateTask, useTask } from './queries';
+import { updateTask, useTask } from './queries';
 import { TaskFormFields, taskFormSchema } from './TaskFormFields';
-
-export function NewTaskScreen() {
-  const { t } = useTranslation();
-  const { projectId = '' } = useLocalSearchParams<{ projectId?: string }>();
-  const form = useEditorForm(taskFormSchema, {
-    ...TASK_DEFAULTS,
-    projectId,
-    assigneeId: useUserId(),
-  });
-  return (
-    <EditorScreen
-      title={t('tasks.new')}
-      form={form}
-      onSave={(values) =>
-        sendMutation('createTask', { body: { ...values, id: generateId('task') } })
-      }
-    >
-      <TaskFormFields isNew />
-    </EditorScreen>
-  );
-}
 
 function TaskEditor({ task }: { task: Task }) {
   const { t } = useTranslation();
@@ -79,9 +56,16 @@ function ReadOnlyTask({ task }: { task: Task }) {
 }
 
 export function TaskScreen() {
+  const query = useTask(useIdParam());
   return (
-    <EditorLoader query={useTask(useIdParam())}>
-      {(task) => (task.canEdit ? <TaskEditor task={task} /> : <ReadOnlyTask task={task} />)}
+    <EditorLoader query={query}>
+      {(snapshot) =>
+        snapshot.canEdit ? (
+          <TaskEditor task={snapshot} />
+        ) : (
+          <RecordLoader query={query}>{(task) => <ReadOnlyTask task={task} />}</RecordLoader>
+        )
+      }
     </EditorLoader>
   );
 }
