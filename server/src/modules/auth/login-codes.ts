@@ -6,10 +6,11 @@ import {
   type LoginRequest,
   MINUTE_MS,
 } from '@deskfolk/contract';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomBytes, randomInt } from 'node:crypto';
 import { shiftInstant } from '../../lib/clock';
 import type { AppContext } from '../../lib/context';
+import { defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { acquireLock, runInTransaction, type Transaction } from '../../lib/database/transaction';
 import { AppError } from '../../lib/errors';
 import { enqueueMail } from '../../lib/job-queue';
@@ -26,13 +27,70 @@ function generateLoginCode(isLong: boolean): string {
     : Array.from({ length: LIMITS.shortLoginCodeLength }, () => randomInt(10)).join('');
 }
 
+type LoginCodeRow = typeof loginCodes.$inferSelect;
+type CodeKey = Pick<LoginCodeRow, 'email' | 'codeChallenge'>;
+
+function hasCodeKey({ email, codeChallenge }: CodeKey | Placeholders<CodeKey>) {
+  return and(eq(loginCodes.email, email), eq(loginCodes.codeChallenge, codeChallenge));
+}
+
+const selectRecentFailures = defineQuery(
+  (db, { email, now }: Placeholders<{ email: string; now: string }>) =>
+    db
+      .select()
+      .from(loginFailures)
+      .where(and(eq(loginFailures.email, email), gt(loginFailures.expiresAt, now)))
+      .limit(LIMITS.loginFailuresPerDay),
+);
+
+const upsertCode = defineQuery(
+  (
+    db,
+    {
+      email,
+      codeChallenge,
+      codeHash,
+      isLong,
+      expiresAt,
+    }: Placeholders<Omit<LoginCodeRow, 'attemptCount'>>,
+  ) => {
+    const values = {
+      codeHash: sql`${codeHash}`,
+      isLong: sql`${isLong}`,
+      expiresAt: sql`${expiresAt}`,
+      attemptCount: 0,
+    };
+    return db
+      .insert(loginCodes)
+      .values({ email, codeChallenge, ...values })
+      .onConflictDoUpdate({ target: [loginCodes.email, loginCodes.codeChallenge], set: values });
+  },
+);
+
+const selectOpenCode = defineQuery((db, values: Placeholders<CodeKey & { now: string }>) =>
+  db
+    .select()
+    .from(loginCodes)
+    .where(
+      and(
+        hasCodeKey(values),
+        gt(loginCodes.expiresAt, values.now),
+        lt(loginCodes.attemptCount, LIMITS.loginCodeAttempts),
+      ),
+    ),
+);
+
+const deleteCode = defineQuery((db, key: Placeholders<CodeKey>) =>
+  db.delete(loginCodes).where(hasCodeKey(key)),
+);
+
 function lockEmail(tx: Transaction, email: string): Promise<void> {
   return acquireLock(tx, `login:${email}`);
 }
 
 async function hasReachedFailureLimit(tx: Transaction, email: string): Promise<boolean> {
-  const isRecent = and(eq(loginFailures.email, email), gt(loginFailures.expiresAt, tx.now));
-  return (await tx.db.$count(loginFailures, isRecent)) >= LIMITS.loginFailuresPerDay;
+  const failures = await selectRecentFailures(tx, { email, now: tx.now });
+  return failures.length >= LIMITS.loginFailuresPerDay;
 }
 
 /** Does the same work whether or not `email` has an account, so that it reveals neither. */
@@ -41,16 +99,13 @@ export function requestLoginCode(app: AppContext, { email, codeChallenge, locale
     await lockEmail(tx, email);
     const isLong = await hasReachedFailureLimit(tx, email);
     const code = generateLoginCode(isLong);
-    const values = {
+    await upsertCode(tx, {
+      email,
+      codeChallenge,
       codeHash: app.secrets.computeKeyedHash('login', email, codeChallenge, code),
       isLong,
-      attemptCount: 0,
       expiresAt: shiftInstant(tx.now, LIMITS.loginCodeTtlMs),
-    };
-    await tx.db
-      .insert(loginCodes)
-      .values({ email, codeChallenge, ...values })
-      .onConflictDoUpdate({ target: [loginCodes.email, loginCodes.codeChallenge], set: values });
+    });
     const minutes = LIMITS.loginCodeTtlMs / MINUTE_MS;
     await enqueueMail(tx, { to: email, ...MAIL_TEXTS[locale].loginCode({ code, minutes }) });
     return { codeLength: code.length };
@@ -74,17 +129,7 @@ async function consumeLoginCode(
 ): Promise<boolean> {
   await lockEmail(tx, email);
   const codeChallenge = computeSha256(code_verifier);
-  const isThisCode = and(eq(loginCodes.email, email), eq(loginCodes.codeChallenge, codeChallenge));
-  const [openCode] = await tx.db
-    .select()
-    .from(loginCodes)
-    .where(
-      and(
-        isThisCode,
-        gt(loginCodes.expiresAt, tx.now),
-        lt(loginCodes.attemptCount, LIMITS.loginCodeAttempts),
-      ),
-    );
+  const [openCode] = await selectOpenCode(tx, { email, codeChallenge, now: tx.now });
   if (!openCode) return false;
 
   if (
@@ -93,13 +138,13 @@ async function consumeLoginCode(
       tx.app.secrets.computeKeyedHash('login', email, codeChallenge, code),
     )
   ) {
-    await tx.db.delete(loginCodes).where(isThisCode);
+    await deleteCode(tx, openCode);
     return true;
   }
   await tx.db
     .update(loginCodes)
     .set({ attemptCount: openCode.attemptCount + 1 })
-    .where(isThisCode);
+    .where(hasCodeKey(openCode));
   await recordLoginFailure(tx, email);
   return false;
 }
