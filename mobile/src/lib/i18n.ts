@@ -1,7 +1,12 @@
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
-import type { ErrorCode, TransportErrorCode } from '@deskfolk/contract';
-import { ApiError, type Locale, localeSchema } from '@deskfolk/contract';
+import {
+  ApiError,
+  type ErrorCode,
+  type Locale,
+  localeSchema,
+  type TransportErrorCode,
+} from '@deskfolk/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
 import './polyfills';
