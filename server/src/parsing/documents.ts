@@ -29,10 +29,17 @@ async function readBytes(source: Source): Promise<Buffer> {
 
 async function readPlainText(source: Source): Promise<Content> {
   if ('text' in source) return source;
-  const { default: chardet } = await import('chardet');
+  const { chardet } = await import('jschardet');
   const { default: iconv } = await import('iconv-lite');
   const bytes = await buffer(createReadStream(source.path, { end: MAX_TEXT_BYTES - 1 }));
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
+  const { encoding } = chardet.detect(bytes, {
+    maxBytes: MAX_TEXT_BYTES,
+    encodingEra: chardet.EncodingEra.MODERN_WEB,
+    preferSuperset: true,
+    // iconv-lite lacks this name, and removes the byte order mark from plain UTF-8 itself.
+    excludeEncodings: ['utf-8-sig'],
+  });
+  const text = iconv.decode(bytes, encoding ?? 'utf8');
   return {
     text: text.slice(0, MAX_TEXT_LENGTH).replace(/\r\n?/g, '\n').replaceAll('\0', ''),
     isTextTruncated: text.length > MAX_TEXT_LENGTH,

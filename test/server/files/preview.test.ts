@@ -56,6 +56,15 @@ test.for([
   expect((await parseContent(server, 'csv', content)).text).toBe(CLEAN_CSV);
 });
 
+test.for([
+  ['one accented word', 'Résumé of the quarter'],
+  ['one currency sign', 'The total is 40 € for the whole team.'],
+  ['one apostrophe', 'It’s ready for the review.'],
+  ['an accent after a long ASCII start', `${'Plain text. '.repeat(25_000)}Café`],
+])('UTF-8 text with %s is kept', async ([, content], { server }) => {
+  expect((await parseContent(server, 'text', content)).text.slice(-40)).toBe(content.slice(-40));
+});
+
 test('a title above the header does not hide the delimiter', async ({ server }) => {
   expect((await parseContent(server, 'csv', `Precios\r\n\r\n${SEMICOLON_CSV}`)).text).toBe(
     `Precios\n${CLEAN_CSV}`,
