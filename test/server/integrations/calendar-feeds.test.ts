@@ -58,6 +58,18 @@ test('a distant range is expanded without another request', async ({ portal, mir
   expect(requests).toHaveLength(1);
 });
 
+test('more readers of a distant year than pooled connections all get its events', async ({
+  portal,
+  mira,
+}) => {
+  await publishFeed(portal.admin, WEEKLY);
+  const range = { from: '2050-01-01T00:00:00Z', to: '2050-01-08T00:00:00Z' };
+  const results = await Promise.all(
+    Array.from({ length: 15 }, () => listValues(mira, 'listEvents', 'start', range)),
+  );
+  expect(results).toEqual(Array(15).fill(['2050-01-04T08:00:00.000Z']));
+});
+
 test('an instance moved from a distant year appears at its new time', async ({ portal, mira }) => {
   const moved = [
     'UID:weekly',

@@ -52,7 +52,14 @@ async function attemptTransaction<Result>(
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPTS = 3;
 
-/** Two transactions can lock the same records in opposite order. PostgreSQL aborts one of them. */
+/** Thrown by an operation that first needs slow work, which must not hold a connection. */
+export class PreparationRequired extends Error {
+  constructor(readonly prepare: () => Promise<void>) {
+    super('The transaction needs data that is not prepared yet.');
+  }
+}
+
+/** Retries after a preparation, and after PostgreSQL aborted the transaction to end a deadlock. */
 async function executeTransaction<Result>(
   app: AppContext,
   beginStatement: string,
@@ -62,7 +69,9 @@ async function executeTransaction<Result>(
     try {
       return await attemptTransaction(app, beginStatement, operation);
     } catch (error) {
-      if (getSqlState(error) !== DEADLOCK_DETECTED || attemptCount === MAX_ATTEMPTS) throw error;
+      if (attemptCount === MAX_ATTEMPTS) throw error;
+      if (error instanceof PreparationRequired) await error.prepare();
+      else if (getSqlState(error) !== DEADLOCK_DETECTED) throw error;
     }
   }
 }

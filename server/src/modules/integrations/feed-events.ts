@@ -1,13 +1,12 @@
 import { type CalendarEvent, DAY_MS, type EventQuery, type TimeRange } from '@deskfolk/contract';
-import { and, eq, gte, lte, not, or, type SQL } from 'drizzle-orm';
-import { clamp, difference, range, union } from 'es-toolkit';
+import { and, eq, gte, isNotNull, lte, not, or, type SQL } from 'drizzle-orm';
+import { clamp, range } from 'es-toolkit';
 import { shiftInstant } from '../../lib/clock';
 import { filterWords, isAnyOf } from '../../lib/database/conditions';
 import { parseInZone } from '../../lib/time-zones';
 import type { Actor } from '../access/actor';
-import { expandCalendar, insertFeedEvents, parseFeedEventYear } from './calendar-feed';
-import { decryptStoredValue } from './endpoint';
-import { IntegrationError } from './errors';
+import { parseFeedEventYear } from './calendar-feed';
+import { requireExpandedYears } from './feed-years';
 import { feedEvents, integrations } from './tables';
 
 const YEAR_MS = 365 * DAY_MS;
@@ -16,31 +15,6 @@ const OPEN_RANGE_HORIZON_MS = YEAR_MS;
 const MAX_HORIZON_MS = 5 * YEAR_MS;
 
 const getYear = (instant: string) => new Date(instant).getUTCFullYear();
-
-/** Adds the occurrences of `years` from the last good copy. It makes no network request. */
-async function expandYears(actor: Actor, integrationId: string, years: number[]): Promise<void> {
-  const isThisFeed = eq(integrations.id, integrationId);
-  const [feed] = await actor.db.select().from(integrations).where(isThisFeed).for('no key update');
-  const missingYears = difference(years, feed?.expandedYears ?? []);
-  if (!feed?.encryptedCalendar || missingYears.length === 0) return;
-
-  await actor.db
-    .update(integrations)
-    .set({ expandedYears: union(feed.expandedYears, years) })
-    .where(isThisFeed);
-  try {
-    const calendarText = String(await decryptStoredValue(actor.app, feed.encryptedCalendar));
-    await insertFeedEvents(
-      actor,
-      integrationId,
-      await expandCalendar(actor.app, { calendarText, years: missingYears }),
-    );
-  } catch (error) {
-    if (!(error instanceof IntegrationError)) throw error;
-    // One broken feed must not take the whole calendar down.
-    await actor.db.update(integrations).set({ errorCode: error.code }).where(isThisFeed);
-  }
-}
 
 function presentFeedEvent(
   actor: Actor,
@@ -72,12 +46,10 @@ async function selectFeedEvents(
   const feeds = await actor.db
     .select({ id: integrations.id, expandedYears: integrations.expandedYears })
     .from(integrations)
-    .where(and(eq(integrations.kind, 'calendar_feed'), integrations.enabled))
+    .where(and(isNotNull(integrations.encryptedCalendar), integrations.enabled))
     .orderBy(integrations.id);
   if (feeds.length === 0) return [];
-  for (const feed of feeds) {
-    if (difference(years, feed.expandedYears).length > 0) await expandYears(actor, feed.id, years);
-  }
+  requireExpandedYears(actor, feeds, years);
   const feedIds = feeds.map((feed) => feed.id);
   const rows = await actor.db
     .select({ event: feedEvents, feedName: integrations.name })
