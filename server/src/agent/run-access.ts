@@ -1,5 +1,5 @@
 import { type Agent, isSectionEnabledFor, type Refusal, type Scope } from '@deskfolk/contract';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { defineQuery, type Placeholders } from '../lib/database/prepared';
 import type { PortalTransaction } from '../lib/database/transaction';
 import { AppError, requireFound } from '../lib/errors';
@@ -16,8 +16,9 @@ import { presentAgent } from '../modules/agents/service';
 import { agents } from '../modules/agents/tables';
 import { buildActiveMemberQuery } from '../modules/chats/membership';
 import { classifyRecords } from '../modules/runs/sources';
-import type { RunRow } from '../modules/runs/tables';
+import { agentActions, agentRuns, type RunRow } from '../modules/runs/tables';
 import { RunFailure } from './run-failure';
+import { INTEGRATION_SCOPE, isIntegrationToolName } from './tools/integrations';
 
 export type AgentActor = Actor & { agentId: string };
 
@@ -88,6 +89,24 @@ async function requireReadRecordsVisible(actor: Actor, run: RunRow): Promise<voi
   }
 }
 
+/** An integration's output reaches this run and its retries, so they need the scope to the end. */
+async function requireIntegrationOutputVisible(actor: Actor, run: RunRow): Promise<void> {
+  const calls = run.turns.flatMap((turn) => turn.calls);
+  if (!calls.some((call) => isIntegrationToolName(call.toolName))) return;
+  if (hasPermission(actor, INTEGRATION_SCOPE)) return;
+  const sentCalls = await actor.db
+    .select({ id: agentActions.id })
+    .from(agentActions)
+    .innerJoin(agentRuns, eq(agentRuns.id, agentActions.runId))
+    .where(and(eq(agentRuns.messageId, run.messageId), isNotNull(agentActions.sentAt)));
+  if (sentCalls.length > 0) {
+    throw new RunFailure(
+      'access_changed',
+      `The run holds an integration's output but no longer has ${INTEGRATION_SCOPE}.`,
+    );
+  }
+}
+
 /** Fails the run unless it may still continue with everything that it has read so far. */
 export async function verifyRunAccess(tx: PortalTransaction, run: RunRow): Promise<RunAccess> {
   try {
@@ -99,6 +118,7 @@ export async function verifyRunAccess(tx: PortalTransaction, run: RunRow): Promi
       throw new RunFailure('access_changed', `The requester is no longer in chat ${run.chatId}.`);
     }
     await requireReadRecordsVisible(access.actor, run);
+    await requireIntegrationOutputVisible(access.actor, run);
     return access;
   } catch (error) {
     throw error instanceof AppError ? new RunFailure('access_changed', error.message) : error;

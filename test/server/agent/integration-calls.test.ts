@@ -128,6 +128,32 @@ test.for([
   expect(mcp.calls).toEqual([]);
 });
 
+test('a run that holds an output fails when it loses the scope', async ({ fixture, mira }) => {
+  const mcp = await connectMcpServer(fixture);
+  const run = await mcp.proposeCalls(SUM_CALL);
+  fixture.model.setReplies(replyWithCalls(['create_task', { title: 'Print' }]));
+  await decideAction(mira, run.actions[0], 'approve');
+  const task = await waitUntil(async () => (await callOnRecord(mira, 'getRun', run)).actions[1]);
+  await fixture.updatePlanner({ scopes: ['tasks.write'] });
+  await decideAction(mira, task, 'approve');
+
+  expect(await mira.waitForRun(run.id)).toMatchObject({ errorCode: 'access_changed' });
+});
+
+test('a repeated call with reordered arguments gets the first result', async ({
+  fixture,
+  model,
+  mira,
+}) => {
+  const mcp = await connectMcpServer(fixture);
+  const run = await mcp.proposeCalls(SUM_CALL);
+  model.setReplies(replyWithCalls([run.actions[0].tool, { b: 3, a: 2 }]));
+  await mira.decideRun(run, 'approve');
+
+  expect(model.getToolResults().at(-1).error).toContain('The sum of 2 and 3 is 5.');
+  expect(mcp.calls).toHaveLength(1);
+});
+
 test('a tool that is not granted is neither offered nor callable', async ({ fixture, model }) => {
   const mcp = await connectMcpServer(fixture);
   const [{ tool }] = (await mcp.proposeCalls(SUM_CALL)).actions;

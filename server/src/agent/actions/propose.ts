@@ -1,6 +1,7 @@
 import { LIMITS } from '@deskfolk/contract';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
+import stringifySorted from 'safe-stable-stringify';
 import { defineInsert, defineQuery, type Placeholders } from '../../lib/database/prepared';
 import { AppError } from '../../lib/errors';
 import { generateId } from '../../lib/ids';
@@ -20,7 +21,7 @@ type Proposal = Pick<
 >;
 
 function hashCall(run: RunRow, toolName: string, payload: Payload): string {
-  return computeSha256(JSON.stringify([run.messageId, toolName, payload]));
+  return computeSha256(stringifySorted([run.messageId, toolName, payload]));
 }
 
 function requireStepCapacity(stepActions: ActionRow[], callHash: string, target?: string): void {
@@ -40,7 +41,11 @@ function requireStepCapacity(stepActions: ActionRow[], callHash: string, target?
 
 const selectEarlierCall = defineQuery((db, { callHash }: Placeholders<{ callHash: string }>) =>
   db
-    .select({ target: agentActions.target, status: agentActions.status })
+    .select({
+      target: agentActions.target,
+      status: agentActions.status,
+      detail: agentActions.detail,
+    })
     .from(agentActions)
     .where(
       and(
@@ -55,10 +60,12 @@ const selectEarlierCall = defineQuery((db, { callHash }: Placeholders<{ callHash
 async function requireNotYetCreated(actor: AgentActor, callHash: string): Promise<void> {
   const [earlier] = await selectEarlierCall(actor, { callHash });
   if (!earlier) return;
+  // A retried run needs an integration's output, because it cannot call again.
+  const result = earlier.detail ? `with this result: ${earlier.detail}` : `as ${earlier.target}.`;
   throw new AppError(
     'invalid_input',
     earlier.status === 'executed'
-      ? `Not repeated: this call was already executed for this request, as ${earlier.target}.`
+      ? `Not repeated: this call was already executed for this request, ${result}`
       : 'Not repeated: this call was already sent for this request, and its outcome is unknown.',
   );
 }

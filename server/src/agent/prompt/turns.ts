@@ -6,13 +6,18 @@ import type { ToolCall, Turn } from '../../modules/runs/transcript';
 import { describeOutcome } from '../actions/outcome';
 import { RunFailure } from '../run-failure';
 import { decodeArguments } from '../tools/arguments';
-import { measureBytes } from './tokens';
+import { measureBytes, truncateWithin } from './tokens';
 
-/** A turn whose results are text. Only a write has an `actionStatus`. */
+/**
+ * A turn whose results are text. `shortOutput` replaces `output` when the context is full. Only a
+ * write has an `actionStatus`.
+ */
 interface ResolvedTurn {
   text: string;
-  calls: (ToolCall & { output: string; actionStatus?: string })[];
+  calls: (ToolCall & { output: string; shortOutput: string; actionStatus?: string })[];
 }
+
+const SHORT_DETAIL_BYTES = 500;
 
 const OMITTED_OUTPUT = JSON.stringify({
   error: 'This result does not fit the context. Ask again with filters or a lower limit.',
@@ -20,13 +25,19 @@ const OMITTED_OUTPUT = JSON.stringify({
 
 export function resolveTurn(turn: Turn, actions: ActionRow[], timeZone: string): ResolvedTurn {
   const calls = turn.calls.map(({ result, ...call }) => {
-    if ('output' in result) return { ...call, output: result.output };
+    if ('output' in result) return { ...call, output: result.output, shortOutput: OMITTED_OUTPUT };
     const action = requireFound(
       actions.filter(({ id }) => id === result.actionId),
       `Action ${result.actionId}`,
     );
     const outcome = { ...describeOutcome(action, timeZone), detail: action.detail ?? undefined };
-    return { ...call, output: JSON.stringify(outcome), actionStatus: outcome.status };
+    const shortDetail = outcome.detail && truncateWithin(outcome.detail, SHORT_DETAIL_BYTES);
+    return {
+      ...call,
+      output: JSON.stringify(outcome),
+      shortOutput: JSON.stringify({ ...outcome, detail: shortDetail }),
+      actionStatus: outcome.status,
+    };
   });
   return { text: turn.text, calls };
 }
@@ -82,7 +93,7 @@ function summarizeTurn({ calls }: ResolvedTurn): ResolvedTurn {
   };
 }
 
-/** Shortens turns, oldest first, until they fit: first a turn's read results, then its writes. */
+/** Shortens turns, oldest first, until they fit: first a turn's results, then its calls. */
 export function convertTurnsWithin(
   resolvedTurns: ResolvedTurn[],
   byteBudget: number,
@@ -93,10 +104,9 @@ export function convertTurnsWithin(
 
   for (const [turnIndex, turn] of turns.entries()) {
     for (const call of turn.calls) {
-      const isLongRead = !call.actionStatus && call.output.length > OMITTED_OUTPUT.length;
-      if (excessBytes <= 0 || !isLongRead) continue;
-      excessBytes -= measureBytes(call.output) - measureBytes(OMITTED_OUTPUT);
-      call.output = OMITTED_OUTPUT;
+      if (excessBytes <= 0 || call.output.length <= call.shortOutput.length) continue;
+      excessBytes -= measureBytes(call.output) - measureBytes(call.shortOutput);
+      call.output = call.shortOutput;
     }
     if (excessBytes > 0 && turn.calls.some((call) => call.actionStatus)) {
       turns[turnIndex] = summarizeTurn(turn);

@@ -35,12 +35,16 @@ async function listIntegrationTools(actor: Actor): Promise<IntegrationTool[]> {
   );
 }
 
+export function isIntegrationToolName(name: string): boolean {
+  return name.startsWith(NAME_PREFIX);
+}
+
 /** Also finds a tool that is not granted, so that a call to it can be refused. */
 export async function findIntegrationTool(
   actor: Actor,
   name: string,
 ): Promise<IntegrationTool | undefined> {
-  if (!name.startsWith(NAME_PREFIX)) return undefined;
+  if (!isIntegrationToolName(name)) return undefined;
   return (await listIntegrationTools(actor)).find((tool) => tool.name === name);
 }
 
