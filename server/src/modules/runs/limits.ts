@@ -58,8 +58,9 @@ export async function hasWorkerQuota(
   { portalId, requestedBy }: RunRow,
 ): Promise<boolean> {
   await lockUserRuns(tx, requestedBy);
-  const runs = await selectOpenRuns(tx, { portalId, requestedBy, status: 'running' });
-  return runs.filter((run) => hasLiveLease(run, tx.now)).length < getMaxActiveCount(tx);
+  const runs = await selectOpenRuns(tx, { portalId, requestedBy });
+  const activeRuns = runs.filter((run) => run.status === 'running' && hasLiveLease(run, tx.now));
+  return activeRuns.length < getMaxActiveCount(tx);
 }
 
 /** Enqueues the requester's runs that `hasWorkerQuota` left unclaimed. */
@@ -67,9 +68,9 @@ export async function enqueueDeferredRuns(
   app: AppContext,
   { portalId, requestedBy }: RunRow,
 ): Promise<void> {
-  const runs = await selectOpenRuns(app.database, { portalId, requestedBy, status: 'running' });
+  const runs = await selectOpenRuns(app.database, { portalId, requestedBy });
   for (const run of runs) {
-    if (run.leaseExpiresAt === null)
+    if (run.status !== 'awaiting_approval' && run.leaseExpiresAt === null)
       await runInPortal(app, portalId, (tx) => enqueueRun(tx, run.id));
   }
 }

@@ -17,11 +17,12 @@ const selectRunForUpdate = defineQuery((db, { id }: Placeholders<{ id: string }>
 
 /** Names the portal, so that it is also correct outside a portal transaction. */
 export const selectOpenRuns = defineQuery(
-  (db, filter: Placeholders<Pick<RunRow, 'portalId' | 'requestedBy' | 'status'>>) =>
+  (db, filter: Placeholders<Pick<RunRow, 'portalId' | 'requestedBy'>>) =>
     db
       .select({
         id: agentRuns.id,
         chatId: agentRuns.chatId,
+        status: agentRuns.status,
         leaseExpiresAt: agentRuns.leaseExpiresAt,
       })
       .from(agentRuns)
@@ -29,7 +30,7 @@ export const selectOpenRuns = defineQuery(
         and(
           eq(agentRuns.portalId, filter.portalId),
           eq(agentRuns.requestedBy, filter.requestedBy),
-          eq(agentRuns.status, filter.status),
+
           isNull(agentRuns.finishedAt),
         ),
       ),
@@ -112,7 +113,8 @@ export function notifyRunFinished(tx: PortalTransaction, run: RunRow): Promise<v
 
 /** The requester's waiting runs in one chat share a notification, which stays until the last ends. */
 export async function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
-  const waitingRuns = await selectOpenRuns(tx, { ...run, status: 'awaiting_approval' });
+  const openRuns = await selectOpenRuns(tx, run);
+  const waitingRuns = openRuns.filter(({ status }) => status === 'awaiting_approval');
   if (!waitingRuns.some(({ id, chatId }) => chatId === run.chatId && id !== run.id))
     await deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
 }
