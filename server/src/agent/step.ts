@@ -12,22 +12,25 @@ import type { RunAccess } from './run-access';
 import { RunFailure } from './run-failure';
 import { processCalls } from './tool-calls';
 
+const isProposed = (action: ActionRow) => action.status === 'proposed';
+
 async function requestApproval(
   { actor, agent }: RunAccess,
   run: RunRow,
   progress: Partial<RunRow>,
   actions: ActionRow[],
 ): Promise<RunRow> {
-  const waitingRun = await updateRun(actor, run, {
+  const changes: Partial<RunRow> = {
     ...progress,
     status: 'awaiting_approval',
     leaseExpiresAt: null,
     deadlineAt: shiftInstant(actor.now, LIMITS.proposalTtlMs),
-  });
+  };
+  const waitingRun = await updateRun(actor, run, changes, actions);
   actor.commands.push(
     createEmitCommand([getMemberRoom(actor.portalId, run.requestedBy)], 'action:proposed', {
       runId: run.id,
-      actions,
+      actions: actions.filter(isProposed),
     }),
   );
   await notifyUsers(actor, [run.requestedBy], {
@@ -46,10 +49,10 @@ export async function applyModelResponse(
   { text, calls }: ModelResponse,
 ): Promise<RunRow> {
   const { actor } = access;
+  const earlierActions = await listRunActions(actor, run);
   if (calls.length === 0) {
-    const actions = await listRunActions(actor, run);
-    await postAnswer(actor, run, text, actions);
-    return completeRun(actor, run, text, actions);
+    await postAnswer(actor, run, text, earlierActions);
+    return completeRun(actor, run, text, earlierActions);
   }
   if (run.turns.length >= LIMITS.stepsPerRun) {
     throw new RunFailure(
@@ -74,10 +77,10 @@ export async function applyModelResponse(
     ],
   };
 
-  const proposedActions = effects.actions.filter((action) => action.status === 'proposed');
-  if (proposedActions.length > 0) return requestApproval(access, run, progress, proposedActions);
+  const actions = [...earlierActions, ...effects.actions];
+  if (actions.some(isProposed)) return requestApproval(access, run, progress, actions);
 
-  const updatedRun = await updateRun(actor, run, progress);
+  const updatedRun = await updateRun(actor, run, progress, actions);
   const isWhollyRefused = effects.refusedScopes.length === effects.calls.length;
   return isWhollyRefused
     ? completeRun(actor, updatedRun, refusedScopes.map(formatRefusal).join('\n'))
