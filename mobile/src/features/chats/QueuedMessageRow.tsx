@@ -3,8 +3,9 @@ import { Box, Inline } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { SIZES } from '@/constants/theme';
+import { confirmDiscard } from '@/features/outbox/confirm-discard';
 import { describeErrorCode } from '@/lib/i18n';
-import { discardOutboxItem, retryOutboxItem } from '@/lib/outbox/sender';
+import { retryOutboxItem } from '@/lib/outbox/sender';
 import { useTranslation } from 'react-i18next';
 import { QueuedAttachment } from './Attachments';
 import { Bubble } from './Bubble';
@@ -28,7 +29,7 @@ export function QueuedMessageRow({ item }: { item: QueuedMessageItem }) {
               isSmall
               variant="secondary"
               label={t('common.delete')}
-              onPress={() => discardOutboxItem(item)}
+              onPress={() => confirmDiscard(t, item)}
             />
             <Button isSmall label={t('common.retry')} onPress={() => retryOutboxItem(item)} />
           </Inline>
@@ -40,7 +41,7 @@ export function QueuedMessageRow({ item }: { item: QueuedMessageItem }) {
               variant="link"
               isSmall
               label={t('common.cancel')}
-              onPress={() => discardOutboxItem(item)}
+              onPress={() => confirmDiscard(t, item)}
             />
           )}
           <PendingBadge />

@@ -9,10 +9,11 @@ import { Eyebrow, Text } from '@/components/Text';
 import { copyText } from '@/lib/clipboard';
 import { describeErrorCode } from '@/lib/i18n';
 import { type OutboxItem, readRecordRequest } from '@/lib/outbox/items';
-import { discardOutboxItem, retryOutboxItem } from '@/lib/outbox/sender';
+import { retryOutboxItem } from '@/lib/outbox/sender';
 import { useOutboxItems } from '@/lib/outbox/store';
 import { recordFieldsSchema } from '@deskfolk/contract';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from './confirm-discard';
 
 /** The text that the user typed, which they may want to copy before deleting the item. */
 function extractTypedText(item: OutboxItem): string {
@@ -56,7 +57,7 @@ function OutboxCard({ item }: { item: OutboxItem }) {
           isSmall
           variant="danger"
           label={t('common.delete')}
-          onPress={() => discardOutboxItem(item)}
+          onPress={() => confirmDiscard(t, item)}
         />
       </Inline>
     </Card>
