@@ -5,7 +5,7 @@ import type { Permission } from './permissions';
  * Who may call a route: anyone (`public`), any signed-in user (`account`), any active member of
  * the portal in `X-Portal-Id` (`member`), or a member with the named permission.
  */
-export type RouteAccess = 'public' | 'account' | 'member' | Permission;
+type RouteAccess = 'public' | 'account' | 'member' | Permission;
 
 export interface RouteDefinition {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';

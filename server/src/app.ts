@@ -7,8 +7,6 @@ import type { Dependencies } from './lib/context';
 import { prepareFilesDirectory } from './modules/system/readiness';
 import { openContext } from './open-context';
 
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;
-
 /** Assembles and starts a server from the dependencies that an entry point passes in. */
 export async function startServer(dependencies: Dependencies) {
   const { FILES_DIR, HOST, PORT, METRICS_HOST, METRICS_PORT } = dependencies.settings;

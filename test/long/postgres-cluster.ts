@@ -35,15 +35,20 @@ export async function startPostgresCluster() {
       cwd: directory,
       env: { PGDATA: 'data', PGHOST: '127.0.0.1', PGPORT: String(port), PGUSER: 'postgres' },
     });
-  const start = () => runProgram('pg_ctl', 'start', '--log=log', `--options=-h 127.0.0.1 -k ''`);
+  const startCluster = () =>
+    runProgram('pg_ctl', 'start', '--log=log', `--options=-h 127.0.0.1 -k ''`);
   /** The mode `immediate` is a crash: the next start recovers from the write-ahead log. */
-  const stop = (mode) => runProgram('pg_ctl', 'stop', `--mode=${mode}`);
+  const stopCluster = (mode) => runProgram('pg_ctl', 'stop', `--mode=${mode}`);
 
   await runProgram('initdb', '--username=postgres', '--auth=trust', '--no-sync');
-  await start();
-  onTestFinished(() => stop('immediate'));
+  await startCluster();
+  onTestFinished(() => stopCluster('immediate'));
   await writeFile(join(directory, 'setup.sql'), getDocumentedCommands('Database'));
   await runProgram('psql', '--set=ON_ERROR_STOP=1', '--file=setup.sql');
 
-  return { databaseUrl: `postgres://deskfolk@127.0.0.1:${port}/deskfolk`, start, stop };
+  return {
+    databaseUrl: `postgres://deskfolk@127.0.0.1:${port}/deskfolk`,
+    start: startCluster,
+    stop: stopCluster,
+  };
 }

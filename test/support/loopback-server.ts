@@ -10,11 +10,11 @@ export async function startLoopbackServer(handleRequest) {
     handleRequest(request, response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  function stop() {
+  function stopServer() {
     server.close();
     server.closeAllConnections();
   }
-  onTestFinished(stop);
+  onTestFinished(stopServer);
   const { port } = server.address();
-  return { url: `http://127.0.0.1:${port}`, port, requests, stop };
+  return { url: `http://127.0.0.1:${port}`, port, requests, stop: stopServer };
 }

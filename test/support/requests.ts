@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { waitUntil } from './wait';
 
-export const RACER_COUNT = 20;
+const RACER_COUNT = 20;
 
 /** Resolves to `ok`, or to the code of the error. */
 export const getOutcome = (promise) =>

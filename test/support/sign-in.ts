@@ -11,8 +11,7 @@ export function callServer(server, routeName, request, accessToken) {
 
 export const generateVerifier = () => randomBytes(32).toString('base64url');
 
-export const computeChallenge = (verifier) =>
-  createHash('sha256').update(verifier).digest('base64url');
+const computeChallenge = (verifier) => createHash('sha256').update(verifier).digest('base64url');
 
 /** Requests a code, reads it from the mail, and returns the form that exchanges it. */
 export async function requestLoginForm(

@@ -39,7 +39,6 @@ export const projectFieldsSchema = z.object({
   memberIds: personIdsSchema,
   contextNotes: createTextSchema(LIMITS.contextNotesLength),
 });
-export type ProjectFields = z.infer<typeof projectFieldsSchema>;
 
 export const projectCreateSchema = projectFieldsSchema
   .partial()

@@ -34,7 +34,7 @@ function enqueueTextEdit(description, baseVersion = task.version) {
   });
 }
 
-async function reconnect() {
+async function restoreConnection() {
   restoreNetwork();
   void app.drainOutbox();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -47,7 +47,7 @@ test('writes that were queued before a restart are sent in order', async () => {
   const titles = ['A', 'B', 'C', 'D', 'E'];
   for (const title of titles) await enqueueTask(title);
   app = await launchApp();
-  await reconnect();
+  await restoreConnection();
   expect(listCreatedTitles()).toEqual(titles);
   expect(listOutboxItems()).toEqual([]);
 });
@@ -65,7 +65,7 @@ test('the retry delay doubles up to 30 s', async () => {
 test('a write whose response is lost applies once', async () => {
   injectFaults('createTask', 'lost_response');
   await enqueueTask('A');
-  await reconnect();
+  await restoreConnection();
   expect(listCreatedTitles()).toEqual(['A']);
   expect(listOutboxItems()).toEqual([]);
 });
@@ -74,7 +74,7 @@ test('a message whose acknowledgement is lost is delivered once', async () => {
   injectFaults('message:send', 'lost_response');
   app.openSocket(SCOPE);
   await enqueueMessage(app, 'Hello');
-  await reconnect();
+  await restoreConnection();
   expect(listRequests('message:send')).toHaveLength(2);
   expect(listChatMessages()).toMatchObject([{ text: 'Hello' }]);
 });
@@ -83,7 +83,7 @@ test('a refused item is kept and does not block later ones', async () => {
   injectFaults('createTask', 'project_archived');
   await enqueueTask('Refused');
   await enqueueTask('Accepted');
-  await reconnect();
+  await restoreConnection();
   expect(listCreatedTitles()).toEqual(['Accepted']);
   expect(listOutboxItems()).toMatchObject([{ errorCode: 'project_archived' }]);
 });
@@ -102,7 +102,7 @@ describe('after a refused creation', () => {
     await enqueueWrite('createProject', { body: { id: NEW_PROJECT_ID, name: 'Website' } });
     await enqueueTask('Dependent', NEW_PROJECT_ID);
     await enqueueTask('Independent');
-    await reconnect();
+    await restoreConnection();
   });
 
   test('only the dependent writes wait', () => {
@@ -123,7 +123,7 @@ test.each([
 ])('an item is not sent under another %s', async (_scopePart, switchScope) => {
   await settlePromise(enqueueTask('Private'));
   await switchScope();
-  await reconnect();
+  await restoreConnection();
   expect(listCreatedTitles()).toEqual([]);
   expect(listOutboxItems()).toHaveLength(1);
 });
@@ -131,18 +131,18 @@ test.each([
 test('an item outlives an expired session of its user', async () => {
   await enqueueTask('A');
   Object.assign(database, { accessTokens: [], userIdsByRefreshToken: {} });
-  await reconnect();
+  await restoreConnection();
   expect(app.getSessionScope().userId).toBe('');
 
   await signIn(app);
-  await reconnect();
+  await restoreConnection();
   expect(listCreatedTitles()).toEqual(['A']);
 });
 
 test('two queued edits of one text do not conflict with each other', async () => {
   await enqueueTextEdit('First');
   await enqueueTextEdit('Second');
-  await reconnect();
+  await restoreConnection();
   expect(database.tasks[0]).toMatchObject({ description: 'Second', version: 3 });
 });
 
@@ -152,14 +152,14 @@ test('the resend of an edit does not lower the base version of a later edit', as
   await settlePromise(enqueueTextEdit('First'));
   Object.assign(database.tasks[0], { description: 'Theirs', version: 3 });
   await enqueueTextEdit('Based on theirs', 3);
-  await reconnect();
+  await restoreConnection();
   expect(database.tasks[0].description).toBe('Based on theirs');
 });
 
 test("an edit that conflicts with another user's keeps both texts", async () => {
   await enqueueTextEdit('Mine');
   Object.assign(database.tasks[0], { description: 'Theirs', version: 2 });
-  await reconnect();
+  await restoreConnection();
   expect(database.tasks[0].description).toBe('Theirs');
   expect(listOutboxItems()).toMatchObject([
     { errorCode: 'version_conflict', request: { body: { description: 'Mine' } } },

@@ -28,7 +28,7 @@ beforeAll(async () => {
   callers = {
     foreignAdmin,
     foreignAdminWithPortalId: createClient(foreignAdmin.getAccessToken),
-    stranger: createClient(() => ''),
+    anonymous: createClient(() => ''),
     pending: await createTestUser(server, { displayName: 'Pending', portalId: portal.id }),
     suspended: await portal.addMember('Suspended'),
     restricted: await portal.addMember('Restricted'),
@@ -72,9 +72,9 @@ test.for(Object.keys(routes))('the sample request of %s is valid', (name) => {
 });
 
 test.for(listOperationNames(({ access }) => access !== 'public'))(
-  '%s refuses a stranger',
+  '%s refuses an anonymous caller',
   async (name) => {
-    expect(await getOutcome(callOperation(callers.stranger, name))).toBe('unauthenticated');
+    expect(await getOutcome(callOperation(callers.anonymous, name))).toBe('unauthenticated');
   },
 );
 

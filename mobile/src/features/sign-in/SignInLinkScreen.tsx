@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { redeemSignInLink } from './redeem-link';
 import { formatServerName } from './server-address';
 
-/** Waits for a press, so that neither a link preview nor a stranger's link signs anyone in. */
+/** Waits for a press, so that neither a link preview nor someone else's link signs anyone in. */
 export function SignInLinkScreen() {
   const { t } = useTranslation();
   const { '#': code } = useLocalSearchParams<{ '#'?: string }>();

@@ -16,9 +16,9 @@ export const decisionTools = [
     description: 'Find decisions changed in from..to, newest first.',
     recordType: 'decision',
     inputSchema: decisionFilterSchema.extend(searchParameters),
-    list: listDecisions,
+    listItems: listDecisions,
     fieldNames: ['id', 'projectId', 'statement', 'status', 'participantIds', 'updatedAt'],
-    link: ({ id, statement, projectId }) => ({ id, title: statement, projectId }),
+    linkItem: ({ id, statement, projectId }) => ({ id, title: statement, projectId }),
   }),
   defineWriteTool({
     name: 'create_decision',

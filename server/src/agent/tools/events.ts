@@ -23,7 +23,7 @@ export const eventTools = [
       'Find events that overlap from..to, sorted by start. attendeeId excludes company-wide events.',
     recordType: 'event',
     inputSchema: eventFilterSchema.extend(searchParameters),
-    list: listEvents,
+    listItems: listEvents,
     fieldNames: [
       'id',
       'title',
@@ -34,7 +34,7 @@ export const eventTools = [
       'createdBy',
       'projectId',
     ],
-    link: ({ id, title, projectId }) => ({ id, title, projectId }),
+    linkItem: ({ id, title, projectId }) => ({ id, title, projectId }),
   }),
   defineReadTool({
     name: 'find_free_time',

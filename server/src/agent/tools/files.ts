@@ -60,9 +60,9 @@ export const fileTools = [
     description: 'Find files by name or contents, newest first.',
     recordType: 'file',
     inputSchema: z.object({ ...searchParameters, projectId: idSchema.optional() }),
-    list: listFiles,
+    listItems: listFiles,
     fieldNames: ['id', 'name', 'projectId', 'uploadedBy', 'createdAt'],
-    link: linkFile,
+    linkItem: linkFile,
   }),
   defineReadTool({
     name: 'read_file',

@@ -15,10 +15,10 @@ export const messageTools = [
     description: 'Find chats by title.',
     recordType: 'chat',
     inputSchema: z.object(searchParameters),
-    list: listChats,
+    listItems: listChats,
     fieldNames: ['id', 'title', 'kind', 'lastMessageAt'],
     // A chat has its own members, so it never counts as being inside its project.
-    link: ({ id, title }) => ({ id, title, projectId: null }),
+    linkItem: ({ id, title }) => ({ id, title, projectId: null }),
   }),
   defineSearchTool({
     name: 'search_messages',
@@ -26,9 +26,9 @@ export const messageTools = [
     description: 'Find chat messages, newest first.',
     recordType: 'chat',
     inputSchema: messageFilterSchema.extend(searchParameters),
-    list: searchMessages,
+    listItems: searchMessages,
     fieldNames: ['chatId', 'authorId', 'text', 'createdAt'],
-    link: ({ chatId, chatTitle }) => ({ id: chatId, title: chatTitle, projectId: null }),
+    linkItem: ({ chatId, chatTitle }) => ({ id: chatId, title: chatTitle, projectId: null }),
   }),
   defineWriteTool({
     name: 'send_message',

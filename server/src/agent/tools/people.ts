@@ -14,8 +14,8 @@ export const peopleTools = [
       projectId: idSchema.optional(),
       managerId: idSchema.optional(),
     }),
-    list: listPeople,
+    listItems: listPeople,
     fieldNames: ['id', 'displayName', 'title', 'email', 'departmentId', 'managerId'],
-    link: (person) => ({ id: person.id, title: person.displayName, projectId: null }),
+    linkItem: (person) => ({ id: person.id, title: person.displayName, projectId: null }),
   }),
 ];

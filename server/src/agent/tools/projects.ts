@@ -42,9 +42,9 @@ export const projectTools = [
       status: projectStatusSchema.optional(),
       memberId: idSchema.optional(),
     }),
-    list: listProjects,
+    listItems: listProjects,
     fieldNames: ['id', 'name', 'status'],
-    link: linkProject,
+    linkItem: linkProject,
   }),
   defineReadTool({
     name: 'get_project',

@@ -52,10 +52,10 @@ interface SearchDefinition<Schema extends z.ZodObject, Item> {
   description: string;
   recordType: RecordType;
   inputSchema: Schema;
-  list(actor: Actor, query: z.output<Schema> & { includeCount: true }): Promise<Page<Item>>;
+  listItems(actor: Actor, query: z.output<Schema> & { includeCount: true }): Promise<Page<Item>>;
   /** The fields that the model sees. */
   fieldNames: (keyof NoInfer<Item>)[];
-  link(item: NoInfer<Item>): ReadResult['records'][number];
+  linkItem(item: NoInfer<Item>): ReadResult['records'][number];
 }
 
 /** A read tool over a service's sorted, paged and counted list. */
@@ -65,7 +65,7 @@ export function defineSearchTool<Schema extends z.ZodObject, Item extends object
   return defineReadTool({
     ...search,
     async read(actor, input) {
-      const { items, nextCursor, totalCount } = await search.list(actor, {
+      const { items, nextCursor, totalCount } = await search.listItems(actor, {
         limit: DEFAULT_PAGE_SIZE,
         ...input,
         includeCount: true,
@@ -76,7 +76,7 @@ export function defineSearchTool<Schema extends z.ZodObject, Item extends object
       );
       return {
         output: { totalCount, nextCursor, ...presented },
-        records: items.map((item) => search.link(item)),
+        records: items.map((item) => search.linkItem(item)),
       };
     },
   });

@@ -18,7 +18,7 @@ export const taskTools = [
       'Find tasks, sorted by due date. Status "open" means not done; "todo" means not started.',
     recordType: 'task',
     inputSchema: taskFilterSchema.extend({ ...searchParameters, overdue: z.boolean().optional() }),
-    list: listTasks,
+    listItems: listTasks,
     fieldNames: [
       'id',
       'projectId',
@@ -29,7 +29,7 @@ export const taskTools = [
       'status',
       'priority',
     ],
-    link: ({ id, title, projectId }) => ({ id, title, projectId }),
+    linkItem: ({ id, title, projectId }) => ({ id, title, projectId }),
   }),
   defineWriteTool({
     name: 'create_task',

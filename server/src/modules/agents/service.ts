@@ -27,7 +27,7 @@ export function presentAgent(actor: Actor, row: typeof agents.$inferSelect): Age
   return { ...row, effectiveScopes };
 }
 
-/** Admins manage agents while Chats is off. Everyone else meets them only in chats. */
+/** Admins manage agents while Chats is off. Other members use them only in chats. */
 function requireAgentVisibility(actor: Actor): void {
   if (!hasPermission(actor, 'admin')) requirePermission(actor, 'chats.read');
 }

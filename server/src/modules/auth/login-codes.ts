@@ -114,7 +114,7 @@ export function requestLoginCode(app: AppContext, { email, codeChallenge, locale
 
 async function recordLoginFailure(tx: Transaction, email: string): Promise<void> {
   await tx.db.insert(loginFailures).values({ email, expiresAt: shiftInstant(tx.now, DAY_MS) });
-  // Long codes stay valid. Voiding them would let a stranger lock the owner out.
+  // Long codes stay valid. Voiding them would let an attacker lock the owner out.
   if (await hasReachedFailureLimit(tx, email)) {
     await tx.db
       .delete(loginCodes)

@@ -48,7 +48,7 @@ async function guardSignIn(app: AppContext, http: HttpContext): Promise<void> {
 export const authHandlers: Handlers<typeof authRoutes> = {
   async requestLoginCode(app, { body }, http) {
     await guardSignIn(app, http);
-    // The key includes the network, so that a stranger cannot use up the owner's allowance.
+    // The key includes the network, so that an attacker cannot exhaust the owner's rate limit.
     await app.rateLimits.codeRequests.consumePoint(`${body.email} ${getClientNetwork(app, http)}`);
     return requestLoginCode(app, body);
   },
