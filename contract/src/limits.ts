@@ -40,6 +40,15 @@ export const LIMITS = {
   runTimeoutMs: 120 * SECOND_MS,
   proposalTtlMs: DAY_MS,
 
+  freeTimeSearchDays: 92,
+  integrationSyncTimeoutMs: 10 * SECOND_MS,
+  feedBytes: 10 * MEGABYTE,
+  occurrencesPerFeed: 50_000,
+  toolListBytes: MEGABYTE,
+  toolsPerIntegration: 100,
+  toolCallTimeoutMs: 30 * SECOND_MS,
+  toolResultBytes: 4 * MEGABYTE,
+
   loginCodeTtlMs: 10 * MINUTE_MS,
   loginCodeAttempts: 5,
   loginFailuresPerDay: 10,

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   type FreeTimeQuery,
   isEndAfterStart,
+  LIMITS,
   MINUTE_MS,
   type TimeRange,
 } from '@deskfolk/contract';
@@ -22,7 +23,6 @@ import { intersectRanges, subtractRange } from './time-ranges';
 const WORKDAY_START_HOUR = 9;
 const WORKDAY_END_HOUR = 17;
 const DEFAULT_SEARCH_DAYS = 14;
-const MAX_SEARCH_DAYS = 92;
 const START_GRANULARITY_MS = 15 * MINUTE_MS;
 
 /** Times only: any member may learn that a colleague is busy, but not with what. */
@@ -66,8 +66,11 @@ function resolveSearchRange(now: string, query: FreeTimeQuery): TimeRange {
   ).toISOString();
   const start = query.from && query.from > earliestStart ? query.from : earliestStart;
   const end = query.to ?? shiftInstant(start, DEFAULT_SEARCH_DAYS * DAY_MS);
-  if (end > shiftInstant(start, MAX_SEARCH_DAYS * DAY_MS)) {
-    throw new AppError('invalid_input', `to: Expected at most ${MAX_SEARCH_DAYS} days after from`);
+  if (end > shiftInstant(start, LIMITS.freeTimeSearchDays * DAY_MS)) {
+    throw new AppError(
+      'invalid_input',
+      `to: Expected at most ${LIMITS.freeTimeSearchDays} days after from`,
+    );
   }
   return { start, end };
 }

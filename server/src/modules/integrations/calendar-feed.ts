@@ -1,4 +1,4 @@
-import { LIMITS, MEGABYTE, removeUnstorableCharacters, SECOND_MS } from '@deskfolk/contract';
+import { LIMITS, removeUnstorableCharacters } from '@deskfolk/contract';
 import { chunk } from 'es-toolkit';
 import type { AppContext } from '../../lib/context';
 import type { PortalTransaction } from '../../lib/database/transaction';
@@ -11,8 +11,10 @@ import { createStatusError, IntegrationError } from './errors';
 import { type RequestLimits, runWithGuardedFetch } from './guarded-fetch';
 import { feedEvents } from './tables';
 
-const FEED_LIMITS: RequestLimits = { timeoutMs: 10 * SECOND_MS, maxResponseBytes: 10 * MEGABYTE };
-const MAX_OCCURRENCE_COUNT = 50_000;
+const FEED_LIMITS: RequestLimits = {
+  timeoutMs: LIMITS.integrationSyncTimeoutMs,
+  maxResponseBytes: LIMITS.feedBytes,
+};
 const INSERT_BATCH_SIZE = 500;
 const ID_HASH_LENGTH = 12;
 const FEED_EVENT_ID = /^fev_(19[7-9]\d|2[01]\d\d)_/;
@@ -42,7 +44,7 @@ export async function expandCalendar(app: AppContext, input: CalendarInput): Pro
   if ('failure' in result)
     throw new IntegrationError(result.failure === 'too_large' ? 'too_large' : 'invalid_content');
   const { occurrences, invalidEventCount } = result.output;
-  if (occurrences.length > MAX_OCCURRENCE_COUNT) throw new IntegrationError('too_large');
+  if (occurrences.length > LIMITS.occurrencesPerFeed) throw new IntegrationError('too_large');
   if (invalidEventCount > 0)
     app.logger.warn({ invalidEventCount }, 'Skipped invalid events of a calendar feed');
   return occurrences;

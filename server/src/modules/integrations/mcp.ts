@@ -1,11 +1,5 @@
 import { createMCPClient, type MCPClient } from '@ai-sdk/mcp';
-import {
-  type IntegrationErrorCode,
-  LIMITS,
-  MEGABYTE,
-  removeUnstorableCharacters,
-  SECOND_MS,
-} from '@deskfolk/contract';
+import { type IntegrationErrorCode, LIMITS, removeUnstorableCharacters } from '@deskfolk/contract';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { AppContext } from '../../lib/context';
@@ -15,9 +9,14 @@ import { createStatusError, IntegrationError } from './errors';
 import { type RequestLimits, runWithGuardedFetch } from './guarded-fetch';
 import type { McpTool } from './tables';
 
-const LIST_LIMITS: RequestLimits = { timeoutMs: 10 * SECOND_MS, maxResponseBytes: MEGABYTE };
-const CALL_LIMITS: RequestLimits = { timeoutMs: 30 * SECOND_MS, maxResponseBytes: 4 * MEGABYTE };
-const MAX_TOOL_COUNT = 100;
+const LIST_LIMITS: RequestLimits = {
+  timeoutMs: LIMITS.integrationSyncTimeoutMs,
+  maxResponseBytes: LIMITS.toolListBytes,
+};
+const CALL_LIMITS: RequestLimits = {
+  timeoutMs: LIMITS.toolCallTimeoutMs,
+  maxResponseBytes: LIMITS.toolResultBytes,
+};
 const MAX_DESCRIPTION_LENGTH = 500;
 
 const httpErrorSchema = z.object({ statusCode: z.int().min(400) });
@@ -102,7 +101,7 @@ async function listAllTools(client: MCPClient, signal: AbortSignal): Promise<Mcp
         inputSchema,
       });
     }
-    if (tools.length > MAX_TOOL_COUNT) throw new IntegrationError('too_large');
+    if (tools.length > LIMITS.toolsPerIntegration) throw new IntegrationError('too_large');
     cursor = page.nextCursor;
   } while (cursor);
   return uniqBy(tools, (tool) => tool.name);
