@@ -21,6 +21,7 @@ interface PeriodicTask {
 export function startSchedule(app: AppContext, realtime: Realtime) {
   const tasks: PeriodicTask[] = [
     { intervalMs: SWEEP_INTERVAL_MS, execute: () => sweepRuns(app) },
+    { intervalMs: SWEEP_INTERVAL_MS, execute: realtime.detectLostServers },
     { intervalMs: SWEEP_INTERVAL_MS, execute: () => fireDueReminders(app) },
     {
       intervalMs: SWEEP_INTERVAL_MS,

@@ -44,9 +44,12 @@ function removeRedundantCommands(commands: RealtimeCommand[]): RealtimeCommand[]
 export type Realtime = ReturnType<typeof createRealtime>;
 
 export function createRealtime(app: AppContext) {
-  const fanOut = createPostgresAdapter(app, () => {
-    for (const socket of io.sockets.sockets.values()) void reconcileRooms(app, socket);
-    io.local.emit('records:changed', { areas: AREAS });
+  const fanOut = createPostgresAdapter(app, async () => {
+    // One socket at a time, so that thousands of refetching clients do not exhaust the pool.
+    for (const socket of [...io.sockets.sockets.values()]) {
+      if (socket.connected) await reconcileRooms(app, socket);
+      socket.emit('records:changed', { areas: AREAS });
+    }
   });
   const io: SocketServer = new Server({
     adapter: fanOut.adapter,
@@ -61,6 +64,7 @@ export function createRealtime(app: AppContext) {
 
   return {
     listening: fanOut.listening,
+    detectLostServers: fanOut.detectLostServers,
     attachServer: (httpServer: HttpServer) => io.attach(httpServer),
 
     /** Local sockets do not wait for the database. */

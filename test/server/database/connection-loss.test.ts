@@ -1,3 +1,4 @@
+import { startServer } from '@deskfolk/server/app';
 import { expect } from 'vitest';
 import { test } from '../../support/fixtures';
 import { waitForDisconnect, waitForInvalidation } from '../../support/requests';
@@ -17,5 +18,22 @@ test('sockets catch up on commands missed while the listening connection was dow
   ]);
 
   await waitForInvalidation(activeConnection, 'messages');
+  expect(await disconnection).toBe('io server disconnect');
+});
+
+test('sockets catch up on commands that a lost server never published', async ({
+  server,
+  jonas,
+}) => {
+  const otherServer = await startServer(server.dependencies);
+  await server.executePeriodicTasks();
+  const connection = await jonas.connect();
+  const disconnection = waitForDisconnect(connection);
+  await jonas.callRoute('listChats');
+  await server.queryRows(`update memberships set status = 'suspended' where user_id = $1`, [
+    jonas.id,
+  ]);
+  await otherServer.stop();
+
   expect(await disconnection).toBe('io server disconnect');
 });
