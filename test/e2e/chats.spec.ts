@@ -63,11 +63,22 @@ test('a new group opens with the chosen people', async ({ app, mira, jonas }) =>
   );
 });
 
-test('search finds a message and opens its chat', async ({ app, mira, jonas, teamChat }) => {
+test('search shows a message among its neighbours, then its chat', async ({
+  app,
+  page,
+  mira,
+  jonas,
+  teamChat,
+}) => {
+  for (let index = 0; index < 10; index++)
+    await jonas.sendMessage(teamChat.id, 'Earlier\n\n\nnote');
   await jonas.sendMessage(teamChat.id, 'The invoice is paid');
+  await mira.sendMessage(teamChat.id, 'Thank you');
   await app.openAs(mira, '/chats');
   await app.fillField('Search chats and messages', 'invoice');
   await app.pressRow('Design · Jonas Weber');
+  await expect(page.getByText('Thank you', { exact: true })).toBeInViewport();
+  await app.pressButton('Open chat');
   await expect(app.getField('Message Design')).toBeVisible();
 });
 

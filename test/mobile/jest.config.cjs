@@ -47,6 +47,8 @@ module.exports = {
     defineProject('ios', ['platform', 'screens', 'logic']),
     defineProject('android', ['platform']),
   ],
+  // The default is one worker on two cores.
+  maxWorkers: 2,
   // With a cold cache, the first render also transforms the modules that load lazily.
   testTimeout: 180_000,
 };

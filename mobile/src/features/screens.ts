@@ -23,6 +23,7 @@ export { ChatDetailsScreen } from './chats/ChatDetailsScreen';
 export { ChatEditorScreen } from './chats/ChatEditorScreen';
 export { ChatScreen } from './chats/ChatScreen';
 export { ChatsScreen } from './chats/ChatsScreen';
+export { ExcerptScreen } from './chats/ExcerptScreen';
 export { MessageEditorScreen } from './chats/MessageEditorScreen';
 export { NewChatScreen } from './chats/NewChatScreen';
 export { NewGroupScreen } from './chats/NewGroupScreen';

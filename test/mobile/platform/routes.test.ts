@@ -32,6 +32,7 @@ const ROUTE_CASES = {
   'chats/[id]/index': ['/chats/cht_agent', 'Book the caterer'],
   'chats/[id]/details': ['/chats/cht_team/details', /Ana Ruiz/],
   'chats/[id]/edit': ['/chats/cht_team/edit', 'Studio'],
+  'chats/[id]/excerpt/[seq]': ['/chats/cht_agent/excerpt/1', 'Plan my week'],
   'chats/[id]/messages/[messageId]': ['/chats/cht_agent/messages/msg_request', 'Plan my week'],
   'runs/index': ['/runs', 'Plan my week'],
   'runs/[id]/index': ['/runs/run_plan', /Book the caterer/],

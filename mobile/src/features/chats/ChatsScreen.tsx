@@ -9,7 +9,6 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useName } from '@/hooks/use-names';
 import { useHasPermission } from '@/hooks/use-portal';
 import { type ListState, useRouteList } from '@/hooks/use-route-query';
-import { openRecord } from '@/lib/navigation';
 import { flattenMarkdown, joinDetails } from '@/lib/text';
 import type { Chat, MessageMatch } from '@deskfolk/contract';
 import { router } from 'expo-router';
@@ -26,7 +25,7 @@ function MessageMatchRow({ match }: { match: MessageMatch }) {
       title={joinDetails(match.chatTitle, useName(match.authorId))}
       subtitle={flattenMarkdown(match.text)}
       trailing={<SupportingText>{formatRecent(match.createdAt)}</SupportingText>}
-      onPress={() => openRecord('chat', match.chatId)}
+      onPress={() => router.push(`/chats/${match.chatId}/excerpt/${match.seq}`)}
     />
   );
 }

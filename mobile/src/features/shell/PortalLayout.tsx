@@ -18,7 +18,16 @@ import { SideRail } from './SideRail';
 
 /** A screen whose permission is missing cannot be opened, not even by a link. */
 const SCREEN_NAMES_BY_PERMISSION: [Permission, string[]][] = [
-  ['chats.read', ['chats/[id]/index', 'chats/[id]/details', 'runs/index', 'runs/[id]/index']],
+  [
+    'chats.read',
+    [
+      'chats/[id]/index',
+      'chats/[id]/details',
+      'chats/[id]/excerpt/[seq]',
+      'runs/index',
+      'runs/[id]/index',
+    ],
+  ],
   [
     'chats.write',
     ['chats/new', 'chats/new-group', 'chats/[id]/edit', 'chats/[id]/messages/[messageId]'],

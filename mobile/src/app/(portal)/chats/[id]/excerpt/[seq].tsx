@@ -1,0 +1,3 @@
+import { getScreen } from '@/features/screen-loader';
+
+export default getScreen('ExcerptScreen');
