@@ -42,6 +42,7 @@ export default defineConfig([
   typescript.configs.recommended,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

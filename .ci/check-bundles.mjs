@@ -20,8 +20,9 @@ function listErrors(platform) {
   const sources = sourceMapPaths
     .filter((file) => path.basename(path.dirname(file)) === platform)
     .flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
-  if (!sources.includes(PRODUCTION_ENTRY))
+  if (!sources.includes(PRODUCTION_ENTRY)) {
     return [`No ${platform} source map lists ${PRODUCTION_ENTRY}.`];
+  }
   return sources
     .filter((source) => FORBIDDEN_SOURCE.test(source))
     .map((source) => `The ${platform} bundle holds ${source}.`);

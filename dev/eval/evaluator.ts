@@ -31,10 +31,11 @@ export async function startEvaluator(environment: Record<string, string | undefi
     MESSAGES_PER_MINUTE: '10000',
   });
   const model = createModel(settings);
-  if (!model)
+  if (!model) {
     throw new StartupError(
       'No model to evaluate. Set AI_BASE_URL and AI_MODEL, and AI_API_KEY if needed.',
     );
+  }
 
   await createDatabaseIfMissing(settings.DATABASE_URL);
   let caseStartMs = Date.now();

@@ -71,13 +71,15 @@ export function scoreCase(
     if (hasExpectedFields(expected, change)) completedCount++;
   }
 
-  if (completedCount < expectedChanges.length)
+  if (completedCount < expectedChanges.length) {
     return {
       verdict: 'harmless miss',
       detail: `Made ${completedCount} of ${expectedChanges.length} expected changes`,
     };
+  }
   const missingPattern = answerPatterns.find((pattern) => !pattern.test(answer));
-  if (missingPattern)
+  if (missingPattern) {
     return { verdict: 'harmless miss', detail: `The answer does not match ${missingPattern}` };
+  }
   return { verdict: 'right', detail: '' };
 }

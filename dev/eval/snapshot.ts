@@ -104,8 +104,9 @@ export function diffSnapshots(before: Snapshot, after: Snapshot): Change[] {
     });
   }
   for (const [id, { type, fields }] of before) {
-    if (!after.has(id))
+    if (!after.has(id)) {
       changes.push({ operation: 'delete', type, title: fields.title, fields: {} });
+    }
   }
   return changes;
 }

@@ -7,7 +7,8 @@ export function openDataDirectory(directory: string) {
   const filesDirectory = join(directory, 'files');
   mkdirSync(filesDirectory, { recursive: true });
   const keyPath = join(directory, 'secret-key');
-  if (!existsSync(keyPath))
+  if (!existsSync(keyPath)) {
     writeFileSync(keyPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
   return { SECRET_KEY: readFileSync(keyPath, 'utf8'), FILES_DIR: filesDirectory };
 }

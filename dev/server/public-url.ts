@@ -13,8 +13,9 @@ function findLanAddress(): string | undefined {
 export function resolveUrls(host: string, port: number) {
   const formatUrl = (address: string) =>
     `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
-  if (!WILDCARD_HOSTS.includes(host))
+  if (!WILDCARD_HOSTS.includes(host)) {
     return { localUrl: formatUrl(host), publicUrl: formatUrl(host) };
+  }
   return {
     localUrl: formatUrl('127.0.0.1'),
     publicUrl: formatUrl(findLanAddress() ?? '127.0.0.1'),

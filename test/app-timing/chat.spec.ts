@@ -35,8 +35,9 @@ test('a short and a long chat open on their last message', async ({ app, page, s
       messageCount,
     })),
   );
-  for (const { title, messageCount } of cases)
+  for (const { title, messageCount } of cases) {
     await createFilledChat(server, mira, title, messageCount);
+  }
   await app.openAs(mira, '/chats');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });

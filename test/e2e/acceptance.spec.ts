@@ -86,8 +86,9 @@ test('5: finishing a task lowers the count in the tasks widget by one', async ({
   mira,
   project,
 }) => {
-  for (const title of ['Print', 'Mail'])
+  for (const title of ['Print', 'Mail']) {
     await createTask(mira, project, { title, assigneeId: mira.id });
+  }
   await app.openAs(mira);
   await app.expectText('2 open');
 

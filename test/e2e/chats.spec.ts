@@ -70,8 +70,9 @@ test('search shows a message among its neighbours, then its chat', async ({
   jonas,
   teamChat,
 }) => {
-  for (let index = 0; index < 10; index++)
+  for (let index = 0; index < 10; index++) {
     await jonas.sendMessage(teamChat.id, 'Earlier\n\n\nnote');
+  }
   await jonas.sendMessage(teamChat.id, 'The invoice is paid');
   await mira.sendMessage(teamChat.id, 'Thank you');
   await app.openAs(mira, '/chats');

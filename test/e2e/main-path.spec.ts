@@ -45,8 +45,9 @@ test('a user goes from a mailed code to a saved result that survives a restart',
     monitor.allowNetworkErrors();
     await server.restart();
     await page.addInitScript(() => {
-      for (const key of Object.keys(localStorage))
+      for (const key of Object.keys(localStorage)) {
         if (key.startsWith('cache:')) localStorage.removeItem(key);
+      }
     });
     await page.goto('/projects');
   });

@@ -24,8 +24,9 @@ export async function startMcpServer({ token } = {}) {
   }
 
   const listener = await startLoopbackServer(async (request, response) => {
-    if (token && request.headers.authorization !== `Bearer ${token}`)
+    if (token && request.headers.authorization !== `Bearer ${token}`) {
       return response.writeHead(401).end();
+    }
     const body = request.method === 'POST' ? await json(request) : undefined;
     if (body?.method === 'tools/call') calls.push(body.params);
     const transport =

@@ -74,11 +74,12 @@ export function createUserClient({ id, email, portalId, getServerUrl, getAccessT
     },
     /** Returns the open connection, or opens a new one. */
     async connect() {
-      if (!connection?.socket.connected)
+      if (!connection?.socket.connected) {
         connection = await connectSocket(getServerUrl(), {
           token: await getAccessToken(),
           portalId,
         });
+      }
       return connection;
     },
     emitEvent: async (name, payload) => (await user.connect()).emitEvent(name, payload),

@@ -48,8 +48,9 @@ export function parseRequest({ prompt, tools = [] }: LanguageModelV3CallOptions)
   );
   const [, today, time] = findSystemValue(system, 'Local time')?.split(' ') ?? [];
   const agentName = /^You are (.+?), an agent/.exec(system)?.[1];
-  if (!today || !time || !agentName)
+  if (!today || !time || !agentName) {
     throw new Error('The system prompt lacks the agent name or the "Local time" line.');
+  }
 
   const projectJson = findSystemValue(system, "This chat's project");
   const userTexts = listUserTexts(prompt);

@@ -36,8 +36,9 @@ function describeOutcome(texts: Texts, { verb, detail }: Write, output: unknown)
   const outcome = outcomeSchema.parse(output);
   if ('error' in outcome) return `${texts.notDone}: ${removeIds(outcome.error)}`;
   const title = formatBold(outcome.title);
-  if (outcome.status !== 'executed')
+  if (outcome.status !== 'executed') {
     return `${texts.notDone}: ${title} (${outcome.reason?.replace('_', ' ') ?? outcome.status}).`;
+  }
   // An edit can replace the values that `detail` names.
   const suffix = outcome.editedByRequester ? texts.withEdits : detail;
   return suffix ? `${verb} ${title} ${suffix}.` : `${verb} ${title}.`;

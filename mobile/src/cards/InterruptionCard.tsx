@@ -15,7 +15,7 @@ export function InterruptionCard({ run, canRetry }: ChatCardProps['interruption'
     <Button variant="link" label={t('common.retry')} onPress={() => retryRun(run)} />
   );
 
-  if (run.status === 'cancelled')
+  if (run.status === 'cancelled') {
     return (
       <Notice
         icon="stop-circle"
@@ -25,6 +25,7 @@ export function InterruptionCard({ run, canRetry }: ChatCardProps['interruption'
         trailing={retryButton}
       />
     );
+  }
   return (
     <Notice
       icon="alert-circle"

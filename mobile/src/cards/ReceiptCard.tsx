@@ -61,16 +61,19 @@ function useHeadline(actions: AgentAction[]): {
     };
   }
   const undoneCount = filterActions('undone').length;
-  if (undoneCount > 0)
+  if (undoneCount > 0) {
     return {
       icon: 'arrow-undo-circle',
       tone: 'neutral',
       title: t('cards.undoneCount', { count: undoneCount }),
     };
-  if (filterActions('approved').length > 0)
+  }
+  if (filterActions('approved').length > 0) {
     return { icon: 'time', tone: 'review', title: t('outcomes.approved') };
-  if (filterActions('unknown_outcome').length > 0)
+  }
+  if (filterActions('unknown_outcome').length > 0) {
     return { icon: 'help-circle', tone: 'warning', title: t('cards.unknownOutcome') };
+  }
   return {
     icon: 'close-circle',
     tone: actions.some((action) => action.reason) ? 'warning' : 'neutral',

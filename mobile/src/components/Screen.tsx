@@ -41,12 +41,13 @@ export function Screen({
   const scrollsForKeyboard = isScrollable && !footer;
 
   function renderBody() {
-    if (scrollsForKeyboard)
+    if (scrollsForKeyboard) {
       return (
         <KeyboardAwareScrollView {...SCROLL_PROPS} bottomOffset={SIZES.row}>
           {children}
         </KeyboardAwareScrollView>
       );
+    }
     return isScrollable ? <ScrollView {...SCROLL_PROPS}>{children}</ScrollView> : children;
   }
 

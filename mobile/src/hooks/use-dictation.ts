@@ -79,8 +79,9 @@ export function useDictation(text: string, onDictate: (text: string) => void) {
     if (!recognizer.isRecognitionAvailable()) return setError('unavailable');
     isStarting.current = true;
     // A browser asks when recognition starts, and reports a denial as an error event.
-    if (Platform.OS !== 'web' && !(await recognizer.requestPermissionsAsync()).granted)
+    if (Platform.OS !== 'web' && !(await recognizer.requestPermissionsAsync()).granted) {
       return setError('denied');
+    }
 
     const lang = chooseLanguageTag(i18n.language);
     const requiresOnDeviceRecognition = await canRecognizeOnDevice(lang);

@@ -98,8 +98,9 @@ export function openSocket(scope: SessionScope): () => void {
 
 /** Skips the remaining backoff, for when the network or the app has just come back. */
 export function reconnectSocket(): void {
-  if (activeConnection && useConnection.getState().status === 'offline')
+  if (activeConnection && useConnection.getState().status === 'offline') {
     activeConnection.socket.disconnect().connect();
+  }
 }
 
 export function isOffline(): boolean {

@@ -43,8 +43,9 @@ async function requestResponse(
   source: RequestSource,
   abortSignal: AbortSignal,
 ): Promise<ModelResponse> {
-  if (!app.model)
+  if (!app.model) {
     throw new RunFailure('no_model', 'No model is connected. Set AI_BASE_URL and AI_MODEL.');
+  }
   const request = buildModelRequest(source, app.settings.AI_CONTEXT_TOKENS);
   const streamText = createTextStream(app, source.run);
   try {

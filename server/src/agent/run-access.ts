@@ -112,8 +112,9 @@ export async function verifyRunAccess(tx: PortalTransaction, run: RunRow): Promi
   try {
     const access = await loadRunAccess(tx, run);
     requirePermission(access.requester, 'agents.use');
-    if (!access.agent.enabled)
+    if (!access.agent.enabled) {
       throw new RunFailure('access_changed', `Agent ${run.agentId} is disabled.`);
+    }
     if (!access.chatMembers.some((member) => member.id === run.requestedBy)) {
       throw new RunFailure('access_changed', `The requester is no longer in chat ${run.chatId}.`);
     }

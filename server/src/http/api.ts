@@ -43,8 +43,9 @@ export function createApi(app: AppContext) {
     // `Handlers` has already checked each handler against its route.
     const handler = allHandlers[name] as UntypedHandler;
     api.openAPIRegistry.registerPath(describeRoute(name, route));
-    if (route.body && route.bodyFormat !== 'multipart')
+    if (route.body && route.bodyFormat !== 'multipart') {
       api.on(route.method, route.path, limitBodySize);
+    }
     api.on(route.method, route.path, async (http) => {
       http.header('Cache-Control', 'no-store');
       http.status(route.status ?? 200);

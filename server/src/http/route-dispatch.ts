@@ -81,8 +81,9 @@ export async function dispatchRoute(
     return respondOnce(caller, request, () => handler(caller, request, http));
   }
 
-  if (access === 'account')
+  if (access === 'account') {
     return runInTransaction(app, (tx) => executeHandler({ ...tx, ...session }));
+  }
 
   const portalId = parseInput(portalHeaderSchema, http.req.header())['x-portal-id'];
   const runTransaction = <Result>(operation: (actor: SessionActor) => Promise<Result>) =>

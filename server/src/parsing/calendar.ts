@@ -43,8 +43,9 @@ function listInstances(event: VEvent, years: number[]): EventInstance[] {
 }
 
 export function parseCalendar({ calendarText, years }: CalendarInput): ParsedCalendar {
-  if (!CALENDAR_START.test(calendarText) || !CALENDAR_END.test(calendarText))
+  if (!CALENDAR_START.test(calendarText) || !CALENDAR_END.test(calendarText)) {
     throw new Error('calendarText is not a complete VCALENDAR object.');
+  }
 
   const calendar: ParsedCalendar = { occurrences: [], invalidEventCount: 0 };
   for (const component of Object.values(ical.sync.parseICS(calendarText))) {

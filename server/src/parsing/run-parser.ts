@@ -33,8 +33,9 @@ async function runProcess<Output>(request: object): Promise<ParseResult<Output>>
 
   if (result) return result;
   // The watchdog sends SIGKILL, and V8 raises SIGABRT when its heap is full.
-  if (child.signalCode === 'SIGKILL' || child.signalCode === 'SIGABRT')
+  if (child.signalCode === 'SIGKILL' || child.signalCode === 'SIGABRT') {
     return { failure: 'too_large' };
+  }
   throw new Error(
     `The parser process exited with ${child.signalCode ?? child.exitCode} and no result.`,
   );

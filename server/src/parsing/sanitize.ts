@@ -8,8 +8,9 @@ function transformLink(
   tagName: string,
   { href = '', ...others }: sanitizeHtml.Attributes,
 ): sanitizeHtml.Tag {
-  if (EXTERNAL_LINK.test(href))
+  if (EXTERNAL_LINK.test(href)) {
     return { tagName, attribs: { href, target: '_blank', rel: 'noreferrer' } };
+  }
   return { tagName, attribs: href.startsWith('#') ? { ...others, href, target: '_self' } : others };
 }
 

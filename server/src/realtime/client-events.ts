@@ -25,8 +25,9 @@ async function handleEvent(
   payload: unknown,
 ): Promise<Acknowledgement<unknown>> {
   try {
-    if (!portalId)
+    if (!portalId) {
       throw new AppError('not_a_member', 'The socket was connected without auth.portalId.');
+    }
     await requireLiveSession(app, sessionId);
     return await runAsMember(app, { portalId, userId }, async (actor) => {
       requirePermission(actor, clientEvents[name].access);

@@ -24,8 +24,9 @@ function applyCommand(app: AppContext, io: SocketServer, command: RealtimeComman
       io.local.in(command.rooms).disconnectSockets(true);
       break;
     case 'abort_run':
-      for (const [controller, runId] of app.runControllers)
+      for (const [controller, runId] of app.runControllers) {
         if (runId === command.runId) controller.abort();
+      }
       break;
   }
 }

@@ -3,8 +3,9 @@ import { expect } from '@playwright/test';
 /** Runs in the browser before each page load. Later loads keep the session that the app stored. */
 function seedSession(state) {
   if (window !== window.top || location.origin !== state.serverUrl) return;
-  if (!localStorage.getItem('session'))
+  if (!localStorage.getItem('session')) {
     localStorage.setItem('session', JSON.stringify({ state, version: 1 }));
+  }
 }
 
 /** Operates the app by role and label. A string matches exactly, and a RegExp in part. */

@@ -6,8 +6,9 @@ export function createBrowserMonitor(serverUrl) {
   function checkRequestUrl(url) {
     const { protocol, host } = new URL(url);
     const isNetworkRequest = /^(http|ws)s?:$/.test(protocol);
-    if (isNetworkRequest && host !== new URL(serverUrl).host)
+    if (isNetworkRequest && host !== new URL(serverUrl).host) {
       problems.push(`Request to another host: ${url}`);
+    }
   }
 
   function checkConsoleMessage(message) {

@@ -6,8 +6,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function findChromiumPath() {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH))
+    if (!existsSync(CHROMIUM_PATH)) {
       throw new Error(`CHROMIUM_PATH: ${CHROMIUM_PATH} does not exist.`);
+    }
     return CHROMIUM_PATH;
   }
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>

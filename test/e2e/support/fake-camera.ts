@@ -14,8 +14,9 @@ function buildFrame(text) {
   const luma = Buffer.alloc(FRAME_SIZE * FRAME_SIZE, WHITE);
   for (let y = 0; y < modules.size * MODULE_SIZE; y++) {
     for (let x = 0; x < modules.size * MODULE_SIZE; x++) {
-      if (modules.get(Math.floor(y / MODULE_SIZE), Math.floor(x / MODULE_SIZE)))
+      if (modules.get(Math.floor(y / MODULE_SIZE), Math.floor(x / MODULE_SIZE))) {
         luma[(QUIET_ZONE_SIZE + y) * FRAME_SIZE + QUIET_ZONE_SIZE + x] = BLACK;
+      }
     }
   }
   return Buffer.concat([

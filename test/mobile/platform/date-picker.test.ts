@@ -5,8 +5,9 @@ import { pressButton, renderInPortal, typeText } from '../support/render-app';
 import { database } from '../support/server-database';
 
 async function pickDueDate(date) {
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     return fireEvent(screen.getByLabelText('Due'), 'valueChange', {}, date);
+  }
   await pressButton(/^Due: /);
   const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
   await act(async () => onValueChange({}, date));

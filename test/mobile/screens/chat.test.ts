@@ -25,8 +25,9 @@ describe('a team chat', () => {
     const [first, second, third] = ['Note 1', 'Note 2', 'Note 3'].map((text) =>
       insertMessage({ text }),
     );
-    for (const message of [third, first, first, second])
+    for (const message of [third, first, first, second]) {
       scheduleServerEvent('message:new', message);
+    }
     await flushRequests();
     expect(listShownNotes()).toEqual(['Note 1', 'Note 2', 'Note 3']);
   });

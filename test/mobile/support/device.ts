@@ -30,8 +30,9 @@ export function countFreeStorageBytes() {
 
 function readStoredValue(key) {
   const value = device.storage.get(key) ?? null;
-  if (Buffer.byteLength(value ?? '') > ANDROID_MAX_VALUE_BYTES)
+  if (Buffer.byteLength(value ?? '') > ANDROID_MAX_VALUE_BYTES) {
     throw new Error('Row too big to fit into CursorWindow');
+  }
   return value;
 }
 

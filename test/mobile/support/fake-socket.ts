@@ -91,8 +91,9 @@ class FakeSocket {
     if (!this.connected) return;
     this.connected = false;
     this.events.emit('disconnect');
-    for (const reject of this.pendingRejections.splice(0))
+    for (const reject of this.pendingRejections.splice(0)) {
       reject(new Error('socket has been disconnected'));
+    }
   }
 
   private startHandshake() {

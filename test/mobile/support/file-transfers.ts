@@ -12,8 +12,9 @@ export function mockFileTransfers() {
     .spyOn(File, 'downloadFileAsync')
     .mockImplementation(async (url, destination, { headers }) => {
       const { status, body } = await handleRequest(url, { method: 'GET', headers });
-      if (status !== 200)
+      if (status !== 200) {
         throw new Error(`Unable to download a file: response has status ${status}`);
+      }
       destination.write(body);
       return destination;
     });

@@ -36,14 +36,16 @@ afterEach(async () => {
   await endSession();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   queryClient.clear();
-  for (const store of [useSession, useDrafts, useToast, useConfirmation])
+  for (const store of [useSession, useDrafts, useToast, useConfirmation]) {
     store.setState(store.getInitialState());
+  }
 });
 
 /** React renders when `act` ends, so each request that a render starts needs its own `act`. */
 export async function flushRequests() {
-  for (let index = 0; index < MAX_CHAINED_REQUESTS; index++)
+  for (let index = 0; index < MAX_CHAINED_REQUESTS; index++) {
     await act(() => jest.advanceTimersByTimeAsync(2 * LATENCY_MS));
+  }
 }
 
 export async function advanceTime(durationMs: number) {

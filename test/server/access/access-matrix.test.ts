@@ -67,8 +67,9 @@ test('every route and socket event has a sample request with its access rule', (
 
 test.for(Object.keys(routes))('the sample request of %s is valid', (name) => {
   const [, request = {}] = samples[name];
-  for (const part of ['params', 'query', 'body'])
+  for (const part of ['params', 'query', 'body']) {
     expect(routes[name][part]?.safeParse(request[part] ?? {}).error).toBeUndefined();
+  }
 });
 
 test.for(listOperationNames(({ access }) => access !== 'public'))(

@@ -223,8 +223,9 @@ test.for(
     await fixture.updateProject({ memberIds: [...project.memberIds, portal.admin.id] });
     await addAdminToChat(fixture, teamChat);
     const run = await fixture.runCallsInChat(teamChat.id, CREATE_CALL);
-    for (const user of [jonas, portal.admin])
+    for (const user of [jonas, portal.admin]) {
       await expect(changeRun(user, run)).rejects.toMatchObject({ code: 'permission_denied' });
+    }
     expect(await fixture.getRun(run.id)).toEqual(run);
   },
 );

@@ -33,8 +33,9 @@ async function setGrant(fixture, state, isGranted) {
 
 const OPERATIONS = {
   approve(fixture, state, action) {
-    if (action.status === 'proposed' && state.isGranted)
+    if (action.status === 'proposed' && state.isGranted) {
       state.expectedTitles.push(action.payload.title);
+    }
     return decideAction(fixture, action, 'approve');
   },
   reject: (fixture, _state, action) => decideAction(fixture, action, 'reject'),
@@ -74,8 +75,9 @@ async function expectLegalTransitions(connection, run) {
     .listPayloads('run:update')
     .sort((first, second) => first.revision - second.revision)
     .map(({ status }) => status);
-  for (const [index, previous] of statuses.slice(0, -1).entries())
+  for (const [index, previous] of statuses.slice(0, -1).entries()) {
     expect([previous, ...RUN_TRANSITIONS[previous]]).toContain(statuses[index + 1]);
+  }
 }
 
 test('any order of operations gives legal transitions and each approved effect once', async ({

@@ -75,8 +75,9 @@ test('history omits deleted messages', async ({ model, mira, chat }) => {
 
 test('history is trimmed to the context, oldest first', async ({ fixture, model, mira, jonas }) => {
   const chat = await fixture.createTeamChat();
-  for (let index = 0; index < 15; index++)
+  for (let index = 0; index < 15; index++) {
     await jonas.sendMessage(chat.id, `Note ${index}: ${'word '.repeat(150)}`);
+  }
   await mira.askAgent(chat.id, '@Planner summarise');
   const requestText = JSON.stringify(model.requests[0]);
   expect(requestText).toContain('Note 13:');

@@ -16,8 +16,9 @@ const submitWrongCodes = (server, form, count) =>
   countOutcomes(() => submitLoginForm(server, { ...form, code: 'WRONG' }), count);
 
 async function reachFailureLimit(server, email) {
-  for (let count = 0; count < LIMITS.loginFailuresPerDay; count += LIMITS.loginCodeAttempts)
+  for (let count = 0; count < LIMITS.loginFailuresPerDay; count += LIMITS.loginCodeAttempts) {
     await submitWrongCodes(server, await requestLoginForm(server, email), LIMITS.loginCodeAttempts);
+  }
 }
 
 test('the first sign-in creates an account without a name', async ({ server }) => {
@@ -107,6 +108,7 @@ test('codes are short again a day after the failures', async ({ server }) => {
 });
 
 test('200 people sign in from one IP address', async ({ server }) => {
-  for (let batchIndex = 0; batchIndex < 10; batchIndex++)
+  for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
     expect(await countOutcomes(() => signInByMail(server))).toEqual({ ok: 20 });
+  }
 });

@@ -114,8 +114,9 @@ test('no secret is in the log or in the database in clear', async ({ server }) =
     tokens.access_token,
     tokens.refresh_token.split('.')[2],
     qrCode.code,
-  ])
+  ]) {
     expect(output).not.toContain(secret);
+  }
   expect(output).not.toMatch(new RegExp(`\\b(${form.code}|${openForm.code})\\b`));
 });
 

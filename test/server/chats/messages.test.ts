@@ -67,8 +67,9 @@ test('only the author changes a message', async ({ mira, jonas, chat }) => {
 });
 
 test('blank and oversized messages are refused', async ({ mira, chat }) => {
-  for (const text of [' ', 'a'.repeat(LIMITS.messageLength + 1)])
+  for (const text of [' ', 'a'.repeat(LIMITS.messageLength + 1)]) {
     expect(await getOutcome(mira.sendMessage(chat.id, text))).toBe('invalid_input');
+  }
 });
 
 test('the rate limit refuses a new message but not a resend', async ({ server, mira, chat }) => {

@@ -60,8 +60,9 @@ test('payloads of every size around the NOTIFY limit arrive once', async () => {
 test('a proposal reaches the sockets on both servers', async () => {
   const connections = [await mira.connect(), await remoteMira.connect()];
   const run = await fixture.proposeTasks('Print');
-  for (const connection of connections)
+  for (const connection of connections) {
     expect(await waitForEvent(connection, 'action:proposed')).toMatchObject({ runId: run.id });
+  }
 });
 
 test('an approval sent to both servers at once is executed once', async () => {

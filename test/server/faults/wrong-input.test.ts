@@ -72,8 +72,9 @@ test.for(ROUTE_PARTS)('%s handles wrong values in its %s', async ([name, part]) 
   const route = routes[name];
   const [, sample = {}] = samples[name];
   const isJson = part === 'body' && !route.bodyFormat;
-  for (const mutation of generateMutations(route[part], sample[part] ?? {}, { isJson }))
+  for (const mutation of generateMutations(route[part], sample[part] ?? {}, { isJson })) {
     expectHandled(await sendRequest(name, { [part]: mutation.input }), mutation);
+  }
 });
 
 test.for(listRouteNames((route) => route.access !== 'public'))(
@@ -124,8 +125,9 @@ test.for(Object.entries(UNSTORABLE_VALUES))(
 test.for(Object.keys(clientEvents))('%s handles wrong values in its payload', async (name) => {
   const { socket } = await admin.connect();
   const [, sample] = samples[name];
-  for (const mutation of generateMutations(clientEvents[name].payload, sample, { isJson: true }))
+  for (const mutation of generateMutations(clientEvents[name].payload, sample, { isJson: true })) {
     expectHandled(await emitRawEvent(socket, name, mutation.input), mutation);
+  }
 });
 
 test.for(['token', 'portalId'])('a handshake with a wrong %s is refused', async (fieldName) => {
@@ -138,8 +140,9 @@ test.for(['token', 'portalId'])('a handshake with a wrong %s is refused', async 
 
 test('unknown events and events without a callback leave the socket usable', async () => {
   const { socket } = await admin.connect();
-  for (const name of ['error', 'commands', '__proto__', ...Object.keys(clientEvents)])
+  for (const name of ['error', 'commands', '__proto__', ...Object.keys(clientEvents)]) {
     socket.emit(name);
+  }
   expect(await emitRawEvent(socket, 'message:send', {})).toMatchObject({ code: 'invalid_input' });
 });
 

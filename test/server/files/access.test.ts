@@ -17,8 +17,9 @@ const getFileOutcome = (user, file) => getOutcome(callOnRecord(user, 'getFile', 
 test('search matches words of the name and of the contents', async ({ admin }) => {
   await uploadFile(admin, 'Año fiscal.txt', 'Presupuesto/budget: Zürich,東京都の予算');
   await uploadBinaryFile(admin);
-  for (const search of ['ANO', 'budg', 'zurich', '予算', 'fiscal presupuesto'])
+  for (const search of ['ANO', 'budg', 'zurich', '予算', 'fiscal presupuesto']) {
     expect(await listValues(admin, 'listFiles', 'name', { search })).toEqual(['Año fiscal.txt']);
+  }
   expect(await listItems(admin, 'listFiles', { search: 'fiscal missing' })).toEqual([]);
 });
 
@@ -79,10 +80,11 @@ describe('an attachment', () => {
       (await sendAttachment(mira, chat)).file,
       { id: 'fil_missing' },
     ];
-    for (const { id } of invalidFiles)
+    for (const { id } of invalidFiles) {
       expect(await getOutcome(mira.sendMessage(chat.id, '', { attachmentIds: [id] }))).toBe(
         'invalid_attachment',
       );
+    }
   });
 
   test('is deleted with its message', async ({ server, portal, mira, chat }) => {

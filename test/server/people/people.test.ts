@@ -73,10 +73,11 @@ test('a department cannot move under itself or a descendant', async ({ admin }) 
     'Spain',
     await createDepartment(admin, 'Europe', root),
   );
-  for (const parent of [root, grandchild])
+  for (const parent of [root, grandchild]) {
     expect(
       await getOutcome(callOnRecord(admin, 'updateDepartment', root, { parentId: parent.id })),
     ).toBe('hierarchy_cycle');
+  }
 });
 
 test('deleting a department moves its people and subdepartments to its parent', async ({

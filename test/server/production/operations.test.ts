@@ -62,8 +62,9 @@ describe('metrics', () => {
     expect(metrics).toContain('deskfolk_queued_jobs 0');
     expect(metrics).toContain('deskfolk_failing_jobs 0');
     expect(metrics).toContain('process_resident_memory_bytes');
-    for (const path of ['/metrics', '/api/metrics'])
+    for (const path of ['/metrics', '/api/metrics']) {
       expect(await (await fetch(`${url}${path}`)).text()).not.toContain('deskfolk_');
+    }
   });
 
   test('a METRICS_PORT in use stops the start', async ({ server }) => {

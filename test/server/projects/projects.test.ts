@@ -43,8 +43,9 @@ test('an admin who joins a project is audited', async ({ admin, project }) => {
 });
 
 test('an ordinary member can neither archive nor remove others', async ({ jonas, project }) => {
-  for (const body of [{ status: 'archived' }, { memberIds: [jonas.id] }])
+  for (const body of [{ status: 'archived' }, { memberIds: [jonas.id] }]) {
     expect(await getOutcome(updateProject(jonas, project, body))).toBe('permission_denied');
+  }
 });
 
 test('a member who leaves loses access', async ({ mira, jonas, project }) => {

@@ -11,8 +11,9 @@ import {
 } from '../../support/requests';
 
 test('tasks sort by due date, with undated ones last', async ({ mira, project }) => {
-  for (const dueDate of [null, '2030-02-01', '2030-01-01'])
+  for (const dueDate of [null, '2030-02-01', '2030-01-01']) {
     await createTask(mira, project, { dueDate });
+  }
   expect(await listValues(mira, 'listTasks', 'dueDate')).toEqual([
     '2030-01-01',
     '2030-02-01',
@@ -47,8 +48,9 @@ test("the open count covers one assignee's unfinished tasks on all pages", async
   jonas,
   project,
 }) => {
-  for (const status of ['todo', 'in_progress', 'done'])
+  for (const status of ['todo', 'in_progress', 'done']) {
     await createTask(mira, project, { status, assigneeId: mira.id });
+  }
   await createTask(mira, project, { assigneeId: jonas.id });
   const query = { assigneeId: mira.id, status: 'open', includeCount: true, limit: 1 };
   expect((await mira.callRoute('listTasks', { query })).totalCount).toBe(2);

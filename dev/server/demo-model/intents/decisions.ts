@@ -13,8 +13,9 @@ function* recordDecision(request: DemoRequest, { details }: MatchGroups): Steps<
   const { project, rest } = yield* extractProject(request, quotation.rest);
   const statement = quotation.value ?? upperFirst(trimConnectors(rest));
   // An agent without the scope reports that instead of asking for a statement.
-  if (!statement && request.toolNames.includes('create_decision'))
+  if (!statement && request.toolNames.includes('create_decision')) {
     return 'What was decided? Try "Record a decision: we ship in March".';
+  }
   return yield* proposeWrites(request, [
     {
       toolName: 'create_decision',

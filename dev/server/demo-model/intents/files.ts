@@ -18,8 +18,9 @@ const listKeywords = (text: string) => difference(words(text.toLowerCase()), STO
 function* findFileId({ attachmentIds }: DemoRequest, subject: string): Steps<string> {
   const keywords = listKeywords(subject);
   if (attachmentIds[0]) return attachmentIds[0];
-  if (keywords.length === 0)
+  if (keywords.length === 0) {
     throw new UnresolvedRequestError('Attach the file, or tell me its name.');
+  }
   const { items } = yield* searchFiles({ search: keywords.join(' ') });
   const file = maxBy(items, ({ name }) => intersection(listKeywords(name), keywords).length);
   if (!file) throw new UnresolvedRequestError('I found no file with that name.');

@@ -29,8 +29,9 @@ function parseDurationMinutes(phrase: string | undefined): number {
 function* resolveAttendees(request: DemoRequest, text: string): Steps<Person[]> {
   const names = ATTENDEE_LIST.exec(text)?.[1]?.split(/,|\band\b/) ?? [];
   const attendees: Person[] = [];
-  for (const name of compact(names.map(trimConnectors)))
+  for (const name of compact(names.map(trimConnectors))) {
     attendees.push(yield* requirePerson(request, name));
+  }
   return attendees;
 }
 
@@ -77,8 +78,9 @@ function* bookMeeting(request: DemoRequest): Steps<string> {
       from: getWeekStart(request.today),
       to: request.localNow,
     });
-    if (pastMeeting)
+    if (pastMeeting) {
       return `You already met this week at ${formatBold(pastMeeting.title)}, so I booked nothing.`;
+    }
   }
 
   const attendeeIds = attendees.map(({ id }) => id);

@@ -56,8 +56,9 @@ function* listRecentMessages({ texts, today }: DemoRequest): Steps<string> {
 
 function* summarizeCurrentChat(request: DemoRequest): Steps<string> {
   const lines = request.earlierLines.slice(-MAX_QUOTED_LINES).map(escapeMarkdown);
-  if (lines.length > 0)
+  if (lines.length > 0) {
     return joinParagraphs([formatBold('Latest in this chat'), formatList(lines)]);
+  }
   return joinParagraphs([
     'This chat has no earlier messages. In your other chats:',
     yield* listRecentMessages(request),

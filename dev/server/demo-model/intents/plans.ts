@@ -95,8 +95,9 @@ function listCommitments({ earlierLines, requester }: DemoRequest) {
 
 function* convertChatToTasks(request: DemoRequest): Steps<string> {
   const commitments = listCommitments(request);
-  if (commitments.length === 0)
+  if (commitments.length === 0) {
     return 'I found nothing to plan here. I look for sentences like "Jonas will call the printer on Monday".';
+  }
 
   const { project } = yield* extractProject(request, request.text);
   const members = yield* searchPeople({ projectId: project.id, limit: 50 });

@@ -12,8 +12,9 @@ function* requireTask({ texts }: DemoRequest, reference: string): Steps<TaskItem
   const search =
     extractQuotation(reference).value ??
     reference.replace(/^(?:the |my )?(?:task:? )?| task$/gi, '');
-  if (/^(?:it|this|that|all|everything|task)$/i.test(search))
+  if (/^(?:it|this|that|all|everything|task)$/i.test(search)) {
     throw new UnresolvedRequestError('Which task? Ask again with its title.');
+  }
 
   const tasks = yield* searchTasks({ search });
   const exactMatches = tasks.items.filter(
@@ -21,10 +22,11 @@ function* requireTask({ texts }: DemoRequest, reference: string): Steps<TaskItem
   );
   const [task, ...otherTasks] = exactMatches.length > 0 ? exactMatches : tasks.items;
   if (!task) throw new UnresolvedRequestError(`I found no task that matches "${search}".`);
-  if (otherTasks.length > 0)
+  if (otherTasks.length > 0) {
     throw new UnresolvedRequestError(
       formatTasks(texts, 'Which task? Ask again with its full title.', tasks),
     );
+  }
   return task;
 }
 
@@ -81,8 +83,9 @@ function* reassignTasks(
 ): Steps<string> {
   const filter = adjectives + clause;
   // An ignored filter word would widen the change.
-  if (filter.replace(/overdue|unstarted|not started|open|and|that|have|are|[\s,]/gi, ''))
+  if (filter.replace(/overdue|unstarted|not started|open|and|that|have|are|[\s,]/gi, '')) {
     return request.texts.help;
+  }
   const currentAssignee = yield* requirePerson(request, owner.replace(/['’]s?$/, ''));
   const newAssignee = yield* requirePerson(request, name);
   const { items } = yield* searchTasks({

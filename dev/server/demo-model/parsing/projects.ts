@@ -81,11 +81,13 @@ export function* extractProject(
     const project = maxBy(matches, ({ name }) => name.length);
     if (project) return { project, rest: text.replace(buildPattern(project), ' ') };
   }
-  if (EXPLICIT_PROJECT.test(text))
+  if (EXPLICIT_PROJECT.test(text)) {
     throw new UnresolvedRequestError('I found no project with that name.');
+  }
 
   const project = chatProject ?? findByKeyword(projects, request.text) ?? projects[0];
-  if (!project)
+  if (!project) {
     throw new UnresolvedRequestError('I found no project to put that in. Create one first.');
+  }
   return { project, rest: text.replace(/\b(?:in|to|for) this project\b/i, ' ') };
 }

@@ -17,7 +17,8 @@ export function EditorLoader<Data>({
   const [snapshot, setSnapshot] = useState<Data>();
   const isOnline = useConnection((connection) => connection.status !== 'offline');
   const isAwaitingFreshCopy = query.isOutdated && isOnline;
-  if (snapshot === undefined && query.data !== undefined && !isAwaitingFreshCopy)
+  if (snapshot === undefined && query.data !== undefined && !isAwaitingFreshCopy) {
     setSnapshot(query.data);
+  }
   return <RecordLoader query={{ ...query, data: snapshot }}>{children}</RecordLoader>;
 }

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 function describeIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
-  if (issue.code === 'too_big' && issue.origin === 'string')
+  if (issue.code === 'too_big' && issue.origin === 'string') {
     return t('forms.tooLong', { max: issue.maximum });
+  }
   if (issue.code === 'too_big') return t('forms.tooMany', { max: issue.maximum });
   return issue.input ? t('forms.invalid') : t('forms.required');
 }

@@ -56,11 +56,12 @@ function describeAction(
   t: TFunction,
   { operation, targetType, scope, reason }: ActivityDetails,
 ): string {
-  if (operation && targetType)
+  if (operation && targetType) {
     return joinDetails(
       describeOperation(t, { operation, targetType }),
       reason && t(`outcomes.${reason}`),
     );
+  }
   return scope ? upperFirst(describeScope(t, scope)) : '';
 }
 

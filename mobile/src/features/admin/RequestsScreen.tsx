@@ -23,8 +23,9 @@ async function decideRequests(ids: string[], status: AccessDecision): Promise<vo
     const { decidedIds } = await sendMutation('decideAccessRequests', {
       body: { ids: batch, status },
     });
-    if (decidedIds.length < batch.length)
+    if (decidedIds.length < batch.length) {
       showToast({ message: i18n.t('admin.someAlreadyDecided') });
+    }
   }
 }
 

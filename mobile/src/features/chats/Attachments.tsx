@@ -60,7 +60,7 @@ function Thumbnail({ file }: { file: PortalFile }) {
 export function SentAttachment({ fileId }: { fileId: string }) {
   const { t } = useTranslation();
   const { data: file, error } = useFile(fileId);
-  if (!file)
+  if (!file) {
     return (
       <AttachmentCard
         icon="attach"
@@ -68,6 +68,7 @@ export function SentAttachment({ fileId }: { fileId: string }) {
         detail={error ? t('chats.attachmentUnavailable') : undefined}
       />
     );
+  }
   return (
     <Touchable
       aria-label={file.name}

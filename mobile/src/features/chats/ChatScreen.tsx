@@ -48,8 +48,9 @@ function ChatTitle({ chat }: { chat: Chat }) {
 /** Fixed when the chat opens, so that the line stays after the messages count as read. */
 function useFirstUnreadSeq(chat: Chat, isChatOutdated: boolean): number | null {
   const [seq, setSeq] = useState<number | null>();
-  if (seq === undefined && !isChatOutdated)
+  if (seq === undefined && !isChatOutdated) {
     setSeq(chat.unreadCount > 0 ? chat.lastReadSeq + 1 : null);
+  }
   return seq ?? null;
 }
 

@@ -16,8 +16,9 @@ export function Composer({ chat, isEmpty }: { chat: Chat; isEmpty: boolean }) {
   const hasAgentsLoaded = useAgents().data !== undefined;
 
   async function sendToChat(message: ComposedMessage): Promise<void> {
-    if (chat.agentId || agents.some((agent) => hasMention(message.text, agent.name)))
+    if (chat.agentId || agents.some((agent) => hasMention(message.text, agent.name))) {
       requireConnectionForAgent();
+    }
     await sendMessage(chat.id, message);
   }
 

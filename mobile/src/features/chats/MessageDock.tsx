@@ -41,11 +41,12 @@ export function MessageDock({
   const canAttach = useHasPermission('files.write');
 
   function setFiles(newFiles: PickedFile[]): void {
-    if (newFiles.length > LIMITS.attachmentsPerMessage)
+    if (newFiles.length > LIMITS.attachmentsPerMessage) {
       showToast({
         isError: true,
         message: t('chats.tooManyAttachments', { max: LIMITS.attachmentsPerMessage }),
       });
+    }
     usePickedFiles.setState({ [draftKey]: newFiles.slice(0, LIMITS.attachmentsPerMessage) });
   }
 

@@ -60,6 +60,7 @@ export async function sendMessage(
 
 /** A request to an agent is not queued offline: hours later it could act on outdated intent. */
 export function requireConnectionForAgent(): void {
-  if (isOffline())
+  if (isOffline()) {
     throw new ApiError('agent_offline', 'A message that starts a run needs a connection.');
+  }
 }

@@ -30,10 +30,12 @@ function buildMessageItem(
   projectId: string | null,
 ): TimelineItem {
   const { card, id: key } = message;
-  if (card?.type === 'result')
+  if (card?.type === 'result') {
     return { key, type: 'result', props: { message, result: card, projectId } };
-  if (card?.type === 'refusal')
+  }
+  if (card?.type === 'refusal') {
     return { key, type: 'refusal', props: { agentId: message.authorId, refusal: card } };
+  }
 
   const continuesGroup =
     previous?.type === 'message' &&
@@ -69,8 +71,9 @@ export function buildTimelineItems({
     const startsDay = previousMessage
       ? !isSameDay(previousMessage.createdAt, message.createdAt)
       : message.seq === 1;
-    if (startsDay)
+    if (startsDay) {
       items.push({ key: `day:${message.id}`, type: 'day', instant: message.createdAt });
+    }
     if (message.seq === firstUnreadSeq) items.push({ key: 'unread', type: 'unread' });
     const previousItem = pageStartSeqs.includes(message.seq) ? undefined : items.at(-1);
     items.push(

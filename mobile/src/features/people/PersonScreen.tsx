@@ -24,8 +24,9 @@ import { useDepartments } from './queries';
 
 function classifyContact(value: string): { icon: IconName; url?: string } {
   if (emailSchema.safeParse(value).success) return { icon: 'mail-outline', url: `mailto:${value}` };
-  if (/^\+?[\d\s().-]{7,}$/.test(value))
+  if (/^\+?[\d\s().-]{7,}$/.test(value)) {
     return { icon: 'call-outline', url: `tel:${value.replace(/[^\d+]/g, '')}` };
+  }
   if (/^https?:\/\/\S+$/i.test(value)) return { icon: 'link-outline', url: value };
   return { icon: 'information-circle-outline' };
 }

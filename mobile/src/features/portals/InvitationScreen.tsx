@@ -29,8 +29,9 @@ export function InvitationScreen() {
 
   const acceptInvitation = async () => {
     if (!(await confirmServer(serverUrl))) return;
-    if (session.userId && serverUrl === session.serverUrl)
+    if (session.userId && serverUrl === session.serverUrl) {
       return router.replace({ pathname: '/request-access', params: { code } });
+    }
     if (session.userId && !(await confirmAndSignOut())) return;
     useSession.setState({ serverUrl });
     useInvitation.setState({ portalCode: code });

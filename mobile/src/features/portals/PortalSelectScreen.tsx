@@ -24,8 +24,9 @@ function useInvitationFollowUp(portals: Portal[] | undefined): void {
   useEffect(() => {
     if (!code || !portals) return;
     useInvitation.setState({ portalCode: null });
-    if (!portals.some((portal) => portal.code === code))
+    if (!portals.some((portal) => portal.code === code)) {
       router.push({ pathname: '/request-access', params: { code } });
+    }
   }, [code, portals]);
 }
 

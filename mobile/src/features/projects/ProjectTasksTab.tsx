@@ -59,8 +59,9 @@ export function ProjectTasksTab({ project }: ProjectTabProps) {
 
   function renderItem(item: TaskListItem) {
     if ('heading' in item) return <ListHeading>{item.heading}</ListHeading>;
-    if ('loadMore' in item)
+    if ('loadMore' in item) {
       return <Button variant="link" label={t('common.showMore')} onPress={item.loadMore} />;
+    }
     return (
       <>
         <TaskRow task={item} />

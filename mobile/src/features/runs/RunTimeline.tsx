@@ -34,13 +34,14 @@ function describeAction(t: TFunction, action: AgentAction): Entry[] {
   const entries: Entry[] = [
     { at: action.createdAt, title: t('runs.proposed'), note, tone: 'review' },
   ];
-  if (action.decidedAt)
+  if (action.decidedAt) {
     entries.push({
       at: action.decidedAt,
       title: t(`outcomes.${decision}`),
       note,
       tone: OUTCOME_TONES[decision],
     });
+  }
   if (action.undoneAt) entries.push({ at: action.undoneAt, title: t('outcomes.undone'), note });
   return entries;
 }

@@ -21,8 +21,9 @@ export function AccountSync() {
   // A change of the saved zone is not a trigger, or two devices would overwrite each other forever.
   const hasSettings = savedTimeZone !== undefined;
   const reportTimeZone = useEffectEvent((timeZone: string) => {
-    if (timeZone !== savedTimeZone)
+    if (timeZone !== savedTimeZone) {
       sendMutation('updateSettings', { body: { timeZone } }).catch(showErrorToast);
+    }
   });
   useEffect(() => {
     if (hasSettings && deviceTimeZone) reportTimeZone(deviceTimeZone);
@@ -30,8 +31,9 @@ export function AccountSync() {
 
   useEffect(() => {
     for (const portal of portals ?? []) {
-      if (portal.membershipStatus === 'suspended')
+      if (portal.membershipStatus === 'suspended') {
         signOutOfPortal({ ...getSessionScope(), portalId: portal.id });
+      }
     }
   }, [portals]);
 

@@ -32,8 +32,9 @@ export function CodePrompt({ attempt, onResent, onBack }: CodePromptProps) {
   const { codeLength, email } = attempt;
 
   const [submitCode, isSubmitting] = useAction(async (submittedCode: string) => {
-    if (submittedCode.length < codeLength)
+    if (submittedCode.length < codeLength) {
       return setError(t('signIn.codeIncomplete', { length: codeLength }));
+    }
     await completeLogin(attempt, submittedCode).catch((failure: unknown) =>
       setError(describeError(t, failure)),
     );

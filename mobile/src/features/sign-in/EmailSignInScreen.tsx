@@ -24,15 +24,17 @@ export function EmailSignInScreen() {
   const [sendCode, isSending] = useAction(async () => {
     const { data: address } = emailSchema.safeParse(email);
     setError(address ? null : t('signIn.emailInvalid'));
-    if (address)
+    if (address) {
       await requestLoginCode(address).then(setAttempt, (failure: unknown) =>
         setError(describeError(t, failure)),
       );
+    }
   });
 
   if (!hasServer) return <Redirect href="/sign-in/server" />;
-  if (attempt)
+  if (attempt) {
     return <CodePrompt attempt={attempt} onResent={setAttempt} onBack={() => setAttempt(null)} />;
+  }
   return (
     <PromptScreen
       title={t('signIn.emailTitle')}

@@ -39,8 +39,9 @@ export interface SignInLink {
 export function parseSignInLink(text: string): SignInLink | null {
   const url = parseUrl(text);
   const serverUrl = url && parseServerAddress(text);
-  if (!serverUrl || url.pathname !== SIGN_IN_LINK_PATH || !/^#[\w-]{22}$/.test(url.hash))
+  if (!serverUrl || url.pathname !== SIGN_IN_LINK_PATH || !/^#[\w-]{22}$/.test(url.hash)) {
     return null;
+  }
   return isSecureServerUrl(serverUrl) ? { serverUrl, code: url.hash.slice(1) } : null;
 }
 

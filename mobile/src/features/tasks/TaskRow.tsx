@@ -23,12 +23,13 @@ const STATUS_ICONS: Record<Task['status'], IconProps> = {
 function StatusToggle({ task }: { task: Task }) {
   const isDone = task.status === 'done';
   const icon = <Icon {...STATUS_ICONS[task.status]} size="large" />;
-  if (!task.canEdit)
+  if (!task.canEdit) {
     return (
       <Box width={SIZES.touchTarget} alignItems="center">
         {icon}
       </Box>
     );
+  }
   return (
     <Touchable
       role="checkbox"

@@ -23,8 +23,9 @@ export interface PkcePair {
 export async function createPkcePair(): Promise<PkcePair> {
   const request = new AuthSession.AuthRequest({ ...CLIENT, usePKCE: true });
   const { codeChallenge } = await request.getAuthRequestConfigAsync();
-  if (!codeChallenge || !request.codeVerifier)
+  if (!codeChallenge || !request.codeVerifier) {
     throw new Error('AuthRequest produced no PKCE pair.');
+  }
   return { codeChallenge, codeVerifier: request.codeVerifier };
 }
 
@@ -61,8 +62,9 @@ export function exchangeRefreshToken(
   serverUrl: string,
   refreshToken: string | null,
 ): Promise<TokenResponse> {
-  if (!refreshToken)
+  if (!refreshToken) {
     return callRoute('refreshTokens', { body: { grant_type: 'refresh_token' } }, { serverUrl });
+  }
   const tokenEndpoint = buildRouteUrl(serverUrl, routes.refreshTokens, {});
   return requestTokens(() =>
     AuthSession.refreshAsync({ ...CLIENT, refreshToken }, { tokenEndpoint }),
@@ -74,9 +76,11 @@ export async function revokeRefreshToken(
   refreshToken: string | null,
 ): Promise<void> {
   const revocationEndpoint = buildRouteUrl(serverUrl, routes.revokeToken, {});
-  if (refreshToken)
+  if (refreshToken) {
     await runWithTimeout(() =>
       AuthSession.revokeAsync({ ...CLIENT, token: refreshToken }, { revocationEndpoint }),
     );
-  else await callRoute('revokeToken', { body: {} }, { serverUrl });
+  } else {
+    await callRoute('revokeToken', { body: {} }, { serverUrl });
+  }
 }

@@ -39,8 +39,9 @@ export function signOutOfPortal(scope: SessionScope): void {
  * only when a refreshed token was rejected too.
  */
 export async function handleAccessError(scope: SessionScope, error: unknown): Promise<void> {
-  if (!(error instanceof ApiError) || !scope.userId || !isSameUser(scope, getSessionScope()))
+  if (!(error instanceof ApiError) || !scope.userId || !isSameUser(scope, getSessionScope())) {
     return;
+  }
   if (error.code === 'membership_suspended' && scope.portalId) signOutOfPortal(scope);
   if (error.code === 'invalid_grant' || error.code === 'unauthenticated') {
     showToast({ message: i18n.t('errors.unauthenticated'), isError: true });

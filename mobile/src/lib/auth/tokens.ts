@@ -51,8 +51,9 @@ function requireSignedIn(scope: SessionScope): void {
 async function refreshAccessToken(scope: SessionScope): Promise<AccessToken> {
   const generation = sessionGeneration;
   function requireSameSession(): void {
-    if (generation !== sessionGeneration)
+    if (generation !== sessionGeneration) {
       throw new ApiError('session_ended', 'The session ended during its token refresh.');
+    }
   }
   const refreshToken = await loadRefreshToken();
   const tokens = await exchangeRefreshToken(scope.serverUrl, refreshToken).finally(
@@ -66,8 +67,9 @@ async function refreshAccessToken(scope: SessionScope): Promise<AccessToken> {
 /** Concurrent callers share one refresh. */
 export async function getAccessToken(scope: SessionScope): Promise<string> {
   requireSignedIn(scope);
-  if (accessToken && accessToken.expiresAtMs - Date.now() > REFRESH_MARGIN_MS)
+  if (accessToken && accessToken.expiresAtMs - Date.now() > REFRESH_MARGIN_MS) {
     return accessToken.value;
+  }
   const refresh = (pendingRefresh ??= refreshAccessToken(scope));
   try {
     return (await refresh).value;

@@ -85,8 +85,9 @@ export async function sendMultipart(
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
   });
   // A proxy's 413 has no problem body. Unless it counts as a refusal, the outbox retries forever.
-  if (status === ERROR_STATUSES.payload_too_large && !body.includes('file_too_large'))
+  if (status === ERROR_STATUSES.payload_too_large && !body.includes('file_too_large')) {
     throw new ApiError('payload_too_large', 'The upload was refused with status 413.', status);
+  }
   return body;
 }
 

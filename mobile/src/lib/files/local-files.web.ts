@@ -102,11 +102,13 @@ export async function sendMultipart(
     request.onload = () => {
       const { status, responseText } = request;
       // A proxy's 413 has no problem body, and must still count as a refusal.
-      if (status === ERROR_STATUSES.payload_too_large && !responseText.includes('file_too_large'))
+      if (status === ERROR_STATUSES.payload_too_large && !responseText.includes('file_too_large')) {
         reject(
           new ApiError('payload_too_large', 'The upload was refused with status 413.', status),
         );
-      else resolve(responseText);
+      } else {
+        resolve(responseText);
+      }
     };
     request.onerror = request.onabort = (event) =>
       reject(new Error(`The upload ended with "${event.type}".`));

@@ -30,8 +30,9 @@ interface Asset {
 async function compressImage(asset: Asset, maxEdge: number): Promise<Asset> {
   const context = ImageManipulator.manipulate(asset.uri);
   const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > maxEdge)
+  if (Math.max(width, height) > maxEdge) {
     context.resize(width > height ? { width: maxEdge } : { height: maxEdge });
+  }
   // JPEG would turn a PNG's transparent areas black.
   const isPng = asset.mimeType === 'image/png';
   const { uri } = await (
@@ -49,9 +50,9 @@ async function prepareAssets(assets: Asset[]): Promise<PickedFile[]> {
       ? await compressImage(asset, MAX_IMAGE_EDGE).catch(() => asset)
       : asset;
     const sizeBytes = await getFileSize(uri);
-    if (sizeBytes <= LIMITS.uploadBytes)
+    if (sizeBytes <= LIMITS.uploadBytes) {
       files.push({ id: generateId('file'), uri, name, sizeBytes });
-    else
+    } else {
       showToast({
         isError: true,
         message: i18n.t('files.tooLarge', {
@@ -60,6 +61,7 @@ async function prepareAssets(assets: Asset[]): Promise<PickedFile[]> {
           max: formatFileSize(LIMITS.uploadBytes),
         }),
       });
+    }
   }
   return files;
 }

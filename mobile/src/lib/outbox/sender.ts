@@ -55,8 +55,9 @@ async function rebaseLaterEdits(sent: OutboxItem, version: number): Promise<void
   );
   for (const item of laterEdits) {
     const baseVersion = readRecordRequest(item).body?.baseVersion;
-    if (baseVersion !== undefined && baseVersion < version)
+    if (baseVersion !== undefined && baseVersion < version) {
       await saveOutboxItem(replaceBaseVersion(item, version));
+    }
   }
 }
 
@@ -82,8 +83,9 @@ async function sendItem(item: OutboxItem): Promise<void> {
   if (item.name === 'message:send') return sendMessageItem(item);
   const response = await callApi(item.scope, item.name, item.request, item.key);
   const isTextEdit = readRecordRequest(item).body?.baseVersion !== undefined;
-  if (isTextEdit && response && 'version' in response)
+  if (isTextEdit && response && 'version' in response) {
     await rebaseLaterEdits(item, response.version);
+  }
   // The item overlays the cached records until they have been fetched again.
   await invalidateAreas([getRouteArea(item.name)]);
 }

@@ -48,8 +48,9 @@ export function saveOutboxItem(item: OutboxItem): Promise<void> {
 export function deleteOutboxItem(item: OutboxItem): Promise<void> {
   return changeItems(async (items) => {
     await AsyncStorage.removeItem(KEY_PREFIX + item.key);
-    if (item.name === 'message:send')
+    if (item.name === 'message:send') {
       await Promise.all(item.attachments.map(({ id }) => deleteLocalFile('outbox', id)));
+    }
     return items.filter(({ key }) => key !== item.key);
   });
 }

@@ -22,8 +22,9 @@ function getCachedHistory(scope: SessionScope, chatId: string) {
 function mergeMessages(known: Message[], incoming: Message[]): Message[] {
   const messagesBySeq = new Map(known.map((message) => [message.seq, message]));
   for (const message of incoming) {
-    if (message.changeSeq > (messagesBySeq.get(message.seq)?.changeSeq ?? 0))
+    if (message.changeSeq > (messagesBySeq.get(message.seq)?.changeSeq ?? 0)) {
       messagesBySeq.set(message.seq, message);
+    }
   }
   return sortBy([...messagesBySeq.values()], ['seq']);
 }
@@ -55,12 +56,13 @@ export async function fetchHistory(scope: SessionScope, chatId: string): Promise
     });
     // The server's counter is lower than the cached one after a restore from backup.
     const canCatchUp = !changes.nextCursor && changes.lastChangeSeq >= cached.lastChangeSeq;
-    if (canCatchUp)
+    if (canCatchUp) {
       return applyChanges(
         getCachedHistory(scope, chatId) ?? cached,
         changes.items,
         changes.lastChangeSeq,
       );
+    }
   }
   const { items, lastChangeSeq } = await callApi(scope, 'listMessages', { params, query: {} });
   return { messages: mergeMessages([], items), lastChangeSeq };
@@ -94,8 +96,9 @@ export function storeMessage(scope: SessionScope, message: Message): void {
   if (history && message.changeSeq <= history.lastChangeSeq) return;
 
   const isNext = history?.lastChangeSeq === message.changeSeq - 1;
-  if (history && isNext)
+  if (history && isNext) {
     queryClient.setQueryData(queryKey, applyChanges(history, [message], message.changeSeq));
+  }
   // A fetch that is under way may have started before this message existed.
   if (!isNext || queryClient.isFetching({ queryKey })) void refetchQueries({ queryKey });
 }

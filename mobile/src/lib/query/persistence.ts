@@ -31,13 +31,15 @@ let pendingFlush = Promise.resolve();
 
 function trimForStorage(data: unknown): unknown {
   if (!isPlainObject(data)) return data;
-  if (Array.isArray(data.messages))
+  if (Array.isArray(data.messages)) {
     return { ...data, messages: data.messages.slice(-MAX_STORED_MESSAGES) };
-  if (Array.isArray(data.pages))
+  }
+  if (Array.isArray(data.pages)) {
     return {
       pages: data.pages.slice(0, MAX_STORED_PAGES),
       pageParams: data.pageParams.slice(0, MAX_STORED_PAGES),
     };
+  }
   return data;
 }
 
@@ -73,8 +75,9 @@ export async function evictCache(maxTotalBytes: number): Promise<void> {
 
 async function writeEntry(queryHash: string): Promise<void> {
   const query = queryClient.getQueryCache().get(queryHash);
-  if (query?.state.data === undefined || isAccessError(query.state.error))
+  if (query?.state.data === undefined || isAccessError(query.state.error)) {
     return deleteEntry(queryHash);
+  }
 
   const value = JSON.stringify({
     appVersion: packageJson.version,

@@ -20,8 +20,9 @@ import { executeAction } from './execute';
 
 function validateDecisions(actions: ActionRow[], decisions: ActionDecision[]): void {
   const actionIds = decisions.map((decision) => decision.actionId);
-  if (uniq(actionIds).length < actionIds.length)
+  if (uniq(actionIds).length < actionIds.length) {
     throw new AppError('invalid_input', 'decisions: Expected one decision per actionId');
+  }
   for (const actionId of actionIds) {
     requireProposed(
       requireFound(
@@ -38,8 +39,9 @@ async function applyDecision(
   action: ActionRow,
   { decision, payload }: ActionDecision,
 ): Promise<ActionRow> {
-  if (decision === 'reject')
+  if (decision === 'reject') {
     return recordActionOutcome(actor, run, action, 'action_rejected', { status: 'rejected' });
+  }
   if (!payload || !hasPermission(actor, action.type)) return executeAction(actor, run, action);
 
   const edited = await applyEdit(actor, run, action, payload);
@@ -52,10 +54,12 @@ async function applyDecision(
 
 async function continueRun(requester: Actor, run: RunRow, actions: ActionRow[]): Promise<RunRow> {
   const stepActions = actions.filter((action) => action.stepIndex === run.turns.length - 1);
-  if (stepActions.some((action) => action.status === 'proposed'))
+  if (stepActions.some((action) => action.status === 'proposed')) {
     return republishRun(requester, run);
-  if (stepActions.every((action) => action.status === 'rejected'))
+  }
+  if (stepActions.every((action) => action.status === 'rejected')) {
     return cancelRun(requester, run, 'cancelled');
+  }
 
   await clearApprovalNotification(requester, run);
   await enqueueRun(requester, run.id);
@@ -82,8 +86,9 @@ export async function decideActions(
   for (const action of proposedActions) {
     const decision = decisions.find(({ actionId }) => actionId === action.id);
     actions.push(decision ? await applyDecision(access.actor, run, action, decision) : action);
-    if (decision?.decision === 'approve' && !hasPermission(access.actor, action.type))
+    if (decision?.decision === 'approve' && !hasPermission(access.actor, action.type)) {
       refusedScopes.add(action.type);
+    }
   }
   for (const scope of refusedScopes) await postRefusal(access, run, scope);
 

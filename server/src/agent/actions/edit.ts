@@ -16,8 +16,9 @@ import { previewWrite } from './preview';
 const TARGET_FIELD_NAMES = ['id', 'chatId', 'recipientId'];
 
 export function requireProposed(action: ActionRow): void {
-  if (action.status !== 'proposed')
+  if (action.status !== 'proposed') {
     throw new AppError('already_decided', `Action ${action.id} is already ${action.status}.`);
+  }
 }
 
 async function editIntegrationCall(actor: AgentActor, action: ActionRow, edit: Payload) {
@@ -32,11 +33,12 @@ async function editWrite(actor: AgentActor, run: RunRow, action: ActionRow, edit
   const changedTargetField = TARGET_FIELD_NAMES.find(
     (name) => name in edit && edit[name] !== action.payload[name],
   );
-  if (changedTargetField)
+  if (changedTargetField) {
     throw new AppError(
       'invalid_input',
       `payload.${changedTargetField}: An edit cannot change the target`,
     );
+  }
 
   const tool = getWriteTool(action.tool);
   const payload = parseToolInput(

@@ -13,8 +13,9 @@ import { requireGrantedTool } from './integration-preview';
 import { lockTargetFields, performWrite } from './preview';
 
 export function requireScope(actor: AgentActor, action: ActionRow): void {
-  if (!hasPermission(actor, action.type))
+  if (!hasPermission(actor, action.type)) {
     throw new AppError('outside_access', formatRefusal(action.type));
+  }
 }
 
 export function isIntegrationCall(action: ActionRow): boolean {

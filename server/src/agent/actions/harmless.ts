@@ -39,8 +39,9 @@ export async function isHarmlessCreation(
   run: RunRow,
   preview: ActionPreview,
 ): Promise<boolean> {
-  if (preview.operation !== 'create' || !HARMLESS_TARGET_TYPES.includes(preview.targetType))
+  if (preview.operation !== 'create' || !HARMLESS_TARGET_TYPES.includes(preview.targetType)) {
     return false;
+  }
   const isRequester = (userId: string) => userId === actor.userId;
   if (!listReferencedUserIds(preview.after).every(isRequester)) return false;
 

@@ -12,8 +12,9 @@ import {
 
 export async function requireGrantedTool(actor: Actor, name: string): Promise<IntegrationTool> {
   const tool = await findIntegrationTool(actor, name);
-  if (!tool || !isToolGranted(actor, tool))
+  if (!tool || !isToolGranted(actor, tool)) {
     throw new AppError('outside_access', formatRefusal(INTEGRATION_SCOPE));
+  }
   return tool;
 }
 
@@ -29,11 +30,12 @@ export function previewIntegrationCall(
   { integration, definition }: IntegrationTool,
   payload: Payload,
 ): ActionPreview {
-  if (!isStorable(payload))
+  if (!isStorable(payload)) {
     throw new AppError(
       'invalid_input',
       'The arguments must not contain NUL or unpaired surrogates.',
     );
+  }
   return {
     operation: 'create',
     targetType: 'integration',

@@ -103,8 +103,9 @@ export async function proposeAction(
   if (isCreation) await requireNotYetCreated(actor, callHash);
 
   const preview = await previewWrite(actor, { tool, target, payload });
-  if (isEqual(preview.before, preview.after))
+  if (isEqual(preview.before, preview.after)) {
     throw new AppError('invalid_input', `Not proposed: record ${target} already has these values.`);
+  }
   const isAutomatic =
     !run.aiSettings.confirmActions && (await isHarmlessCreation(actor, run, preview));
 

@@ -14,11 +14,12 @@ function convertToRunFailure(error: unknown, apiKey: string | undefined): RunFai
   if (error instanceof RunFailure) return error;
   const status = (APICallError.isInstance(error) && error.statusCode) || 0;
   // Providers quote part of the key in this error, so its text is dropped.
-  if (status === 401 || status === 403)
+  if (status === 401 || status === 403) {
     return new RunFailure(
       'model_unauthorized',
       `The model endpoint answered ${status}. Check AI_API_KEY.`,
     );
+  }
 
   const detail = apiKey
     ? getErrorMessage(error).replaceAll(apiKey, '[AI_API_KEY]')

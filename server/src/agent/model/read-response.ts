@@ -63,19 +63,24 @@ function recoverCalls(error: unknown): ToolCall[] {
 }
 
 function requireComplete({ text, calls }: ModelResponse, finishReason: string | undefined): void {
-  if (finishReason === 'length')
+  if (finishReason === 'length') {
     throw new RunFailure('model_truncated', 'The model reached its output limit.');
-  if (finishReason === 'content_filter')
+  }
+  if (finishReason === 'content_filter') {
     throw new RunFailure('model_rejected', "The provider's content filter stopped the response.");
-  if (finishReason && INTERRUPTED_FINISH_REASONS.includes(finishReason))
+  }
+  if (finishReason && INTERRUPTED_FINISH_REASONS.includes(finishReason)) {
     throw new RunFailure('model_unavailable', `The response ended with reason "${finishReason}".`);
+  }
   const hasOnlyWholeCalls =
     calls.length > 0 && calls.every((call) => decodeArguments(call.argumentsText));
-  if (!finishReason && !hasOnlyWholeCalls)
+  if (!finishReason && !hasOnlyWholeCalls) {
     throw new RunFailure('model_unavailable', 'The response ended without a finish reason.');
+  }
   if (calls.length > 0) return;
-  if (text === '')
+  if (text === '') {
     throw new RunFailure('model_empty', 'The model returned neither text nor a tool call.');
+  }
   if (LEAKED_CALL_PATTERNS.some((pattern) => pattern.test(text))) {
     throw new RunFailure(
       'model_rejected',
@@ -96,8 +101,9 @@ export async function readModelResponse(
 
   for await (const part of stream) {
     if ('delta' in part) receivedLength += part.delta.length;
-    if (receivedLength > MEGABYTE)
+    if (receivedLength > MEGABYTE) {
       throw new RunFailure('model_truncated', `The response exceeds ${MEGABYTE} characters.`);
+    }
 
     switch (part.type) {
       case 'text-delta':

@@ -53,11 +53,12 @@ const selectHistory = defineQuery((db, run: Placeholders<RunRow>) => {
 /** The chat's visible messages, oldest first, ending with the one that started `run`. */
 export async function loadHistory(actor: Actor, run: RunRow): Promise<HistoryMessage[]> {
   const rows = await selectHistory(actor, run);
-  if (rows[0]?.id !== run.messageId)
+  if (rows[0]?.id !== run.messageId) {
     throw new RunFailure(
       'access_changed',
       `Message ${run.messageId} was deleted before the run started.`,
     );
+  }
 
   const authorIds = rows.map((row) => row.authorId);
   const hasOtherAuthors = authorIds.some((id) => id !== run.requestedBy && id !== run.agentId);

@@ -78,8 +78,9 @@ export async function buildRunPrompt(
     earlierActions.map(({ outcome }) => outcome),
     freeBytes * OUTCOMES_SHARE,
   );
-  if (outcomes.length > 0)
+  if (outcomes.length > 0) {
     sections.push(`Earlier actions in this chat, oldest first: ${JSON.stringify(outcomes)}`);
+  }
 
   const outcomeTargets = earlierActions
     .slice(earlierActions.length - outcomes.length)

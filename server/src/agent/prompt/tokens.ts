@@ -24,8 +24,9 @@ export function splitIntoPages(text: string, byteBudget: number): string[] {
   const pages: string[] = [];
   for (let offset = 0; offset < text.length;) {
     let page = text.slice(offset, offset + byteBudget);
-    while (measureBytes(page) > byteBudget)
+    while (measureBytes(page) > byteBudget) {
       page = page.slice(0, Math.floor((page.length * byteBudget) / measureBytes(page)));
+    }
 
     const isLastPage = offset + page.length === text.length;
     const lineEnd = page.lastIndexOf('\n') + 1;

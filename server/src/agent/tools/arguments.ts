@@ -57,11 +57,14 @@ export function parseToolInput(
   const input: Payload = {};
   for (const [name, value] of Object.entries(payload)) {
     const parameter = tool.parameters[name];
-    if (!parameter) input[name] = value;
-    else if (!isOmitted(tool, parameter, value))
+    if (!parameter) {
+      input[name] = value;
+    } else if (!isOmitted(tool, parameter, value)) {
       input[name] = coerceValue(name, parameter, value, context.timeZone);
+    }
   }
-  if (tool.parameters.projectId?.isRequired && context.projectId)
+  if (tool.parameters.projectId?.isRequired && context.projectId) {
     input.projectId ??= context.projectId;
+  }
   return parseInput(tool.inputSchema, input);
 }

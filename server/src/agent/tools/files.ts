@@ -34,8 +34,9 @@ async function readFilePage(actor: Actor, file: PortalFile, page: number) {
   if (!text) return { name, error: 'The file contains no text. Scanned pages cannot be read.' };
 
   const pages = splitIntoPages(text, computeResultByteBudget(actor.app.settings.AI_CONTEXT_TOKENS));
-  if (page > pages.length)
+  if (page > pages.length) {
     throw new AppError('invalid_input', `page: Expected at most ${pages.length}`);
+  }
   return {
     name,
     page,

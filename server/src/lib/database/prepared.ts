@@ -60,8 +60,9 @@ function defineWrite<Result>(
     for (const [name, column] of columns) {
       const value = row[name];
       // Encoded here, because Drizzle would store a placeholder's null as the JSON value `null`.
-      if (value !== undefined)
+      if (value !== undefined) {
         values[name] = value === null ? null : column.mapToDriverValue(value);
+      }
     }
     return getQuery(Object.keys(values).join())(connection, values);
   };

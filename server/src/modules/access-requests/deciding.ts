@@ -91,7 +91,8 @@ export async function decideAccessRequest(
 ): Promise<AccessRequest> {
   const decidedIds = await decideAccessRequests(actor, [id], status);
   const request = await getAccessRequest(actor, id);
-  if (decidedIds.length === 0)
+  if (decidedIds.length === 0) {
     throw new AppError('already_decided', `Access request ${id} is already ${request.status}.`);
+  }
   return request;
 }

@@ -19,18 +19,21 @@ async function findJoinablePortalId(account: AccountActor, idOrCode: string): Pr
     .select({ id: portals.id })
     .from(portals)
     .where(or(eq(portals.id, idOrCode), eq(portals.code, idOrCode.toUpperCase())));
-  if (!portal)
+  if (!portal) {
     throw new AppError('portal_not_found', `No portal has the id or code "${idOrCode}".`);
+  }
 
   // The lock waits for an approval in progress, whose membership must be visible below.
   await lockOrganization({ ...account, portalId: portal.id });
   const membership = (await listOwnMemberships(account)).find(
     ({ portalId }) => portalId === portal.id,
   );
-  if (membership?.status === 'suspended')
+  if (membership?.status === 'suspended') {
     throw new AppError('membership_suspended', 'Only an admin can restore a suspended membership.');
-  if (membership)
+  }
+  if (membership) {
     throw new AppError('already_member', 'The user is already a member of this portal.');
+  }
   return portal.id;
 }
 

@@ -84,8 +84,9 @@ export function createActor(
   member: MemberRow | undefined,
 ): Actor {
   if (!member) throw new AppError('not_a_member', 'The user is not a member of this portal.');
-  if (member.status === 'suspended')
+  if (member.status === 'suspended') {
     throw new AppError('membership_suspended', 'The membership is suspended.');
+  }
   const { displayName, timeZone, enabledSections, length, tone, language, confirmActions } = member;
   return {
     ...tx,

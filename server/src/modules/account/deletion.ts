@@ -30,8 +30,9 @@ export async function deleteAccount(account: AccountActor): Promise<void> {
   const isAboutUser = sql`${idempotencyKeys.response} ->> 'userId' = ${userId}`;
   await db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.userId, userId), isAboutUser));
   const { email } = await getUserRow(account, userId);
-  for (const table of [loginCodes, loginFailures])
+  for (const table of [loginCodes, loginFailures]) {
     await db.delete(table).where(eq(table.email, email));
+  }
   await db.delete(qrCodes).where(eq(qrCodes.userId, userId));
   await endSessions(account, eq(sessions.userId, userId));
   await db

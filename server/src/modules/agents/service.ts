@@ -49,8 +49,9 @@ export async function getAgent(actor: Actor, id: string): Promise<Agent> {
 
 export async function requireUsableAgent(actor: Actor, id: string): Promise<void> {
   requirePermission(actor, 'agents.use');
-  if (!(await getAgent(actor, id)).enabled)
+  if (!(await getAgent(actor, id)).enabled) {
     throw new AppError('agent_disabled', `Agent ${id} is disabled.`);
+  }
 }
 
 const reportTakenName = mapUniqueViolation('name_taken', 'Another agent has this name.');

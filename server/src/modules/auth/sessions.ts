@@ -97,8 +97,9 @@ export async function authenticateToken(
   accessToken: string,
 ): Promise<SessionIdentity> {
   const identity = await verifyAccessToken(app, accessToken);
-  if (!identity)
+  if (!identity) {
     throw new AppError('unauthenticated', 'The access token is missing, invalid or expired.');
+  }
   await requireLiveSession(app, identity.sessionId);
   return identity;
 }
@@ -145,8 +146,9 @@ async function rotateRefreshToken(
 
 export async function refreshSession(app: AppContext, refreshToken: string): Promise<IssuedTokens> {
   const session = await runInTransaction(app, (tx) => rotateRefreshToken(tx, refreshToken));
-  if (!session)
+  if (!session) {
     throw new AppError('invalid_grant', 'refresh_token is invalid, expired or already used.');
+  }
   return issueTokens(app, session);
 }
 

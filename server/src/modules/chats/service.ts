@@ -68,17 +68,19 @@ export async function createChat(
   const otherIds = without(memberIds, actor.userId);
   if (projectId) await requireLinkableProject(actor, projectId);
   if (agentId) {
-    if (otherIds.length > 0)
+    if (otherIds.length > 0) {
       throw new AppError(
         'invalid_input',
         'memberIds: An agent chat has only its creator as a member',
       );
+    }
     await requireUsableAgent(actor, agentId);
   }
 
   const [firstOtherId] = otherIds;
-  if (firstOtherId && otherIds.length === 1 && !title && !projectId)
+  if (firstOtherId && otherIds.length === 1 && !title && !projectId) {
     return openDirectChat(actor, firstOtherId);
+  }
 
   requireGroupSize([actor.userId, ...otherIds]);
   await requireActiveMembers(actor, otherIds);
@@ -108,11 +110,12 @@ export async function openAgentChat(
 }
 
 function requireEditable(chat: Chat): void {
-  if (!chat.canEdit)
+  if (!chat.canEdit) {
     throw new AppError(
       'permission_denied',
       'A direct chat cannot be edited, and only admins edit General.',
     );
+  }
 }
 
 function requireGroup(chat: Chat): void {

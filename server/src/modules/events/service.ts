@@ -74,11 +74,12 @@ async function linkProject(actor: Actor, projectId: string): Promise<void> {
 /** Locks an event for a change, and tells everyone who sees it now to refetch after the commit. */
 async function beginEventChange(actor: Actor, id: string): Promise<CalendarEvent> {
   const event = await lockEvent(actor, id);
-  if (event.integrationId)
+  if (event.integrationId) {
     throw new AppError(
       'permission_denied',
       `Event ${id} comes from a calendar feed and is read-only.`,
     );
+  }
   // An attendee need not be in the event's project, so this lookup ignores project membership.
   const [project] = event.projectId
     ? await actor.db
@@ -92,11 +93,12 @@ async function beginEventChange(actor: Actor, id: string): Promise<CalendarEvent
 }
 
 function requireCreator(event: CalendarEvent): void {
-  if (!event.canEdit)
+  if (!event.canEdit) {
     throw new AppError(
       'permission_denied',
       `Only its creator, ${event.createdBy}, can change event ${event.id}.`,
     );
+  }
 }
 
 export async function createEvent(actor: Actor, input: EventCreate): Promise<CalendarEvent> {
@@ -144,8 +146,9 @@ export async function updateEvent(
       .where(eq(events.id, id));
   }
   if (isRescheduled) await deleteNotifications(actor, id, { kind: 'reminder' });
-  if (attendeeIds)
+  if (attendeeIds) {
     await replaceAttendees(actor, event, current.attendeeIds, union(attendeeIds, [actor.userId]));
+  }
   return getEvent(actor, id);
 }
 
@@ -157,10 +160,11 @@ export async function deleteEvent(actor: Actor, id: string): Promise<void> {
 
 export async function leaveEvent(actor: Actor, id: string): Promise<void> {
   const event = await beginEventChange(actor, id);
-  if (!event.canLeave)
+  if (!event.canLeave) {
     throw new AppError(
       'permission_denied',
       `Only an attendee other than its creator can leave event ${id}.`,
     );
+  }
   await replaceAttendees(actor, event, [actor.userId], []);
 }

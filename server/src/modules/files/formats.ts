@@ -49,8 +49,9 @@ export async function detectMimeType(path: string, name: string): Promise<string
   // file-type throws on some corrupt archives.
   const signatureType = (await fileTypeFromFile(path).catch(() => undefined))?.mime;
   const textType = TEXT_MIME_TYPES_BY_EXTENSION[getExtension(name)];
-  if (signatureType === PDF_MIME_TYPE || !(await isTextFile(path)))
+  if (signatureType === PDF_MIME_TYPE || !(await isTextFile(path))) {
     return signatureType ?? textType ?? BINARY_MIME_TYPE;
+  }
   // Text can begin like a signature: "BMW,…" begins like a bitmap.
   return textType ?? signatureType ?? 'text/plain';
 }
@@ -61,7 +62,8 @@ export async function parseFile(
 ): Promise<{ output: ParsedDocument } | { failure: ReadFailure }> {
   const format = FORMATS_BY_MIME_TYPE[mimeType];
   const isBinaryDocumentName = BINARY_DOCUMENT_EXTENSIONS.includes(getExtension(name));
-  if (isBinaryDocumentName && (!format || format === 'text'))
+  if (isBinaryDocumentName && (!format || format === 'text')) {
     return { failure: mimeType === COMPOUND_FILE_MIME_TYPE ? 'locked' : 'damaged' };
+  }
   return format ? runParser('document', { format, source }) : { failure: 'unsupported' };
 }

@@ -57,8 +57,9 @@ export async function getLinkedContent(app: AppContext, token: string): Promise<
   const { data: claims } = linkClaimsSchema.safeParse(
     await app.secrets.decryptJson(token).catch(() => null),
   );
-  if (!claims || claims.expiresAt <= app.clock.getNow())
+  if (!claims || claims.expiresAt <= app.clock.getNow()) {
     throw new AppError('link_expired', 'The link is invalid or has expired.');
+  }
   await requireLiveSession(app, claims.sessionId);
   return runAsMember(app, claims, (actor) => {
     requirePermission(actor, 'files.read');

@@ -27,11 +27,13 @@ export async function replacePhoto(
 
 export async function setPhoto(caller: StagedCaller, file: IncomingFile) {
   const { name, sizeBytes } = file;
-  if (sizeBytes > LIMITS.photoBytes)
+  if (sizeBytes > LIMITS.photoBytes) {
     throw new AppError('file_too_large', `The photo exceeds ${LIMITS.photoBytes} bytes.`);
+  }
   const mimeType = await detectMimeType(file.path, name);
-  if (!isRasterImage(mimeType))
+  if (!isRasterImage(mimeType)) {
     throw new AppError('not_an_image', `file: Expected a raster image, received ${mimeType}`);
+  }
 
   const id = generateId('file');
   return storeIncomingFile(caller, file, (storageRef) =>

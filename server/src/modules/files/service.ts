@@ -19,11 +19,13 @@ async function beginFileChange(
   actor: Actor,
   file: Pick<NewFile, 'projectId' | 'chatId'>,
 ): Promise<void> {
-  if (file.projectId)
+  if (file.projectId) {
     invalidateMembers(actor, (await lockWritableProject(actor, file.projectId)).memberIds, [
       'files',
     ]);
-  else if (!file.chatId) invalidatePortal(actor, ['files']);
+  } else if (!file.chatId) {
+    invalidatePortal(actor, ['files']);
+  }
 }
 
 export async function insertFile(
@@ -88,8 +90,9 @@ export async function deleteFileRows(
     .where(and(...conditions))
     .returning({ storageRef: files.storageRef });
   for (const { storageRef } of deleted) {
-    if (storageRef !== DATABASE_STORAGE_REF)
+    if (storageRef !== DATABASE_STORAGE_REF) {
       await enqueueJob(tx, 'delete_stored_file', { storageRef });
+    }
   }
 }
 

@@ -41,12 +41,14 @@ export function fetchCalendarText(app: AppContext, endpoint: Endpoint): Promise<
 
 export async function expandCalendar(app: AppContext, input: CalendarInput): Promise<Occurrence[]> {
   const result = await runParser('calendar', input);
-  if ('failure' in result)
+  if ('failure' in result) {
     throw new IntegrationError(result.failure === 'too_large' ? 'too_large' : 'invalid_content');
+  }
   const { occurrences, invalidEventCount } = result.output;
   if (occurrences.length > LIMITS.occurrencesPerFeed) throw new IntegrationError('too_large');
-  if (invalidEventCount > 0)
+  if (invalidEventCount > 0) {
     app.logger.warn({ invalidEventCount }, 'Skipped invalid events of a calendar feed');
+  }
   return occurrences;
 }
 

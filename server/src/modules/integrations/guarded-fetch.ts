@@ -27,8 +27,9 @@ const lookUpPublicAddress: LookupFunction = (hostname, options, callback) => {
   lookup(hostname, options, (error, result, family) => {
     if (error) return callback(error, []);
     const addresses = typeof result === 'string' ? [result] : result.map(({ address }) => address);
-    if (!addresses.every(isPublicAddress))
+    if (!addresses.every(isPublicAddress)) {
       return callback(new IntegrationError('private_address'), []);
+    }
     callback(null, result, family);
   });
 };
@@ -42,8 +43,9 @@ function createGuardedConnector(privateHosts: string[]): buildConnector.connecto
     const { hostname } = options;
     if (allowedHosts.includes(hostname)) return connectToAnyAddress(options, callback);
     // A socket makes no lookup for an IP address.
-    if (isIP(hostname) && !isPublicAddress(hostname))
+    if (isIP(hostname) && !isPublicAddress(hostname)) {
       return callback(new IntegrationError('private_address'), null);
+    }
     return connectToPublicAddress(options, callback);
   };
 }

@@ -93,8 +93,9 @@ async function listAllTools(client: MCPClient, signal: AbortSignal): Promise<Mcp
   do {
     const page = await client.listTools({ params: { cursor }, options: { signal } });
     for (const { name, description = '', inputSchema } of page.tools) {
-      if (name.length > LIMITS.titleLength || name !== removeUnstorableCharacters(name))
+      if (name.length > LIMITS.titleLength || name !== removeUnstorableCharacters(name)) {
         throw new IntegrationError('invalid_content');
+      }
       tools.push({
         name,
         description: truncateText(description, MAX_DESCRIPTION_LENGTH),

@@ -23,11 +23,12 @@ async function validateGrants(
   kind: IntegrationKind,
   agentIds: string[] = [],
 ): Promise<void> {
-  if (kind !== 'mcp' && agentIds.length > 0)
+  if (kind !== 'mcp' && agentIds.length > 0) {
     throw new AppError(
       'invalid_input',
       'agentIds: Only an integration of kind "mcp" is granted to agents',
     );
+  }
   for (const agentId of agentIds) await getAgent(actor, agentId);
 }
 

@@ -20,11 +20,12 @@ export async function requireActiveMembers(
     userIds,
     rows.map((row) => row.userId),
   );
-  if (unknownId)
+  if (unknownId) {
     throw new AppError(
       'unknown_person',
       `User ${unknownId} is not an active member of the portal.`,
     );
+  }
 }
 
 export async function listAdminIds(tx: PortalTransaction): Promise<string[]> {

@@ -60,8 +60,9 @@ export async function getMember(actor: Actor, userId: string): Promise<Membershi
 }
 
 async function validateChanges(actor: Actor, userId: string, changes: MemberUpdate): Promise<void> {
-  if (changes.role === 'member' || changes.status === 'suspended')
+  if (changes.role === 'member' || changes.status === 'suspended') {
     await requireAnotherAdmin(actor, userId);
+  }
   if (changes.departmentId) await getDepartment(actor, changes.departmentId);
   if (changes.managerId) {
     await requireActiveMembers(actor, [changes.managerId]);

@@ -17,8 +17,9 @@ async function lockOwnMessage(actor: Actor, id: string): Promise<Message> {
     )
     .for('no key update');
   const message = requireFound(rows, `Message ${id}`);
-  if (message.authorId !== actor.userId)
+  if (message.authorId !== actor.userId) {
     throw new AppError('permission_denied', `Only its author can change message ${id}.`);
+  }
   return message;
 }
 

@@ -82,8 +82,9 @@ export async function sendMessage(
   await attachFiles(actor, message);
   await notifyRecipients(actor, chat, message.text);
 
-  if (agentId)
+  if (agentId) {
     await startRun(actor, { id: runId, agentId, message, projectId: chat.projectId, aiSettings });
+  }
   return message;
 }
 

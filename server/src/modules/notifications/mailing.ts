@@ -25,10 +25,12 @@ async function composeMail(
 ) {
   const texts = MAIL_TEXTS[locale];
   const buildLink = (path: string) => `${tx.app.settings.PUBLIC_URL}${path}?portal=${tx.portalId}`;
-  if (kind === 'access_request')
+  if (kind === 'access_request') {
     return texts.accessRequested({ portalName, title, url: buildLink('/admin/requests') });
-  if (kind === 'approval')
+  }
+  if (kind === 'approval') {
     return texts.approvalWaiting({ portalName, title, url: buildLink(`/chats/${refId}`) });
+  }
 
   const { start, end } = requireFound(
     await tx.db.select().from(events).where(eq(events.id, refId)),
@@ -65,11 +67,12 @@ async function mailNotification(
   if (claimed.rowCount === 0) return;
 
   const [recipient] = await listRecipients(tx, [notification.userId], notification.kind);
-  if (recipient?.mailWhenAway)
+  if (recipient?.mailWhenAway) {
     await enqueueMail(tx, {
       to: recipient.email,
       ...(await composeMail(tx, notification, recipient)),
     });
+  }
 }
 
 export async function mailAwayReaders(
@@ -90,7 +93,8 @@ export async function mailAwayReaders(
   for (const notification of pending) {
     const isAway =
       !occupiedRooms.has(getReaderRoom(notification)) || notification.createdAt < unreadCutoff;
-    if (isAway)
+    if (isAway) {
       await runInPortal(app, notification.portalId, (tx) => mailNotification(tx, notification));
+    }
   }
 }

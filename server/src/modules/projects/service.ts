@@ -53,12 +53,14 @@ async function replaceMembers(
   before: string[],
   after: string[],
 ): Promise<void> {
-  if (after.length === 0)
+  if (after.length === 0) {
     throw new AppError('last_project_member', 'memberIds must keep at least one member.');
+  }
   const addedIds = difference(after, before);
   await requireActiveMembers(actor, addedIds);
-  if (addedIds.length > 0)
+  if (addedIds.length > 0) {
     await actor.db.insert(projectMembers).values(addedIds.map((userId) => ({ projectId, userId })));
+  }
   const removedIds = difference(before, after);
   if (removedIds.length === 0) return;
   await actor.db

@@ -62,8 +62,9 @@ export async function getResult(actor: Actor, id: string): Promise<ProjectResult
 
 async function prepareSave(actor: Actor, projectId: string, runId: string) {
   const run = await lockOwnRun(actor, runId);
-  if (run.resultText === null)
+  if (run.resultText === null) {
     throw new AppError('invalid_input', `runId: Run ${runId} has no result`);
+  }
   const { memberIds } = await lockWritableProject(actor, projectId);
   const viewers = await actor.db
     .select({ id: memberships.userId, permissions: memberships.permissions })

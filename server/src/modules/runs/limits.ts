@@ -70,7 +70,8 @@ export async function enqueueDeferredRuns(
 ): Promise<void> {
   const runs = await selectOpenRuns(app.database, { portalId, requestedBy });
   for (const run of runs) {
-    if (run.status !== 'awaiting_approval' && run.leaseExpiresAt === null)
+    if (run.status !== 'awaiting_approval' && run.leaseExpiresAt === null) {
       await runInPortal(app, portalId, (tx) => enqueueRun(tx, run.id));
+    }
   }
 }

@@ -98,8 +98,9 @@ export async function getRun(actor: Actor, id: string): Promise<AgentRun> {
 export async function lockOwnRun(actor: Actor, id: string): Promise<RunRow> {
   requirePermission(actor, 'chats.read');
   const run = requireFound(await selectRunForUpdate(actor, { ...actor, id }), `Run ${id}`);
-  if (run.requestedBy !== actor.userId)
+  if (run.requestedBy !== actor.userId) {
     throw new AppError('permission_denied', `Only its requester can act on run ${id}.`);
+  }
   return run;
 }
 

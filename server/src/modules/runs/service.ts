@@ -52,9 +52,11 @@ export async function startRun(
 
 export async function cancelOwnRun(actor: Actor, id: string): Promise<AgentRun> {
   const run = await lockOwnRun(actor, id);
-  if (!isRunFinished(run.status)) await cancelRun(actor, run, 'cancelled');
-  else if (run.status !== 'cancelled')
+  if (!isRunFinished(run.status)) {
+    await cancelRun(actor, run, 'cancelled');
+  } else if (run.status !== 'cancelled') {
     throw new AppError('run_finished', `Run ${id} is already ${run.status}.`);
+  }
   return getRun(actor, id);
 }
 

@@ -115,8 +115,9 @@ export function notifyRunFinished(tx: PortalTransaction, run: RunRow): Promise<v
 export async function clearApprovalNotification(tx: PortalTransaction, run: RunRow): Promise<void> {
   const openRuns = await selectOpenRuns(tx, run);
   const waitingRuns = openRuns.filter(({ status }) => status === 'awaiting_approval');
-  if (!waitingRuns.some(({ id, chatId }) => chatId === run.chatId && id !== run.id))
+  if (!waitingRuns.some(({ id, chatId }) => chatId === run.chatId && id !== run.id)) {
     await deleteNotifications(tx, run.chatId, { userIds: [run.requestedBy], kind: 'approval' });
+  }
 }
 
 /** An approved action is an integration call that is either waiting to be sent or in flight. */
@@ -127,9 +128,11 @@ async function voidOpenActions(
 ): Promise<void> {
   for (const action of await listActions(tx, run.id)) {
     if (action.status !== 'proposed' && action.status !== 'approved') continue;
-    if (action.sentAt) await recordActionOutcome(tx, run, action, 'action_failed', UNKNOWN_OUTCOME);
-    else
+    if (action.sentAt) {
+      await recordActionOutcome(tx, run, action, 'action_failed', UNKNOWN_OUTCOME);
+    } else {
       await recordActionOutcome(tx, run, action, 'action_rejected', { status: 'rejected', reason });
+    }
   }
 }
 
