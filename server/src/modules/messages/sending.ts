@@ -6,7 +6,6 @@ import { generateId } from '../../lib/ids';
 import { type Actor, hasPermission } from '../access/actor';
 import { listAgents } from '../agents/service';
 import { listActiveChatMembers } from '../chats/membership';
-import { chatMembers } from '../chats/tables';
 import { type ChatRow, lockChatRow } from '../chats/visibility';
 import { attachFiles } from '../files/attachments';
 import { notifyUsers } from '../notifications/service';
