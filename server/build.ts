@@ -8,6 +8,8 @@ await build({
   outdir: 'dist',
   entryNames: '[name]',
   bundle: true,
+  // Keeps dynamic imports lazy, so that a parser process loads only the libraries of its format.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

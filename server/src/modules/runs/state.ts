@@ -30,7 +30,6 @@ export const selectOpenRuns = defineQuery(
         and(
           eq(agentRuns.portalId, filter.portalId),
           eq(agentRuns.requestedBy, filter.requestedBy),
-
           isNull(agentRuns.finishedAt),
         ),
       ),
