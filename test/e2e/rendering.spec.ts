@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { sumBy } from 'es-toolkit';
 import { formatChunk, startEventStream } from '../support/scripted-model';
 import { expect, test } from './support/fixtures';
 
@@ -24,18 +24,15 @@ async function watchRendering(locator) {
 }
 
 test('sign-in loads less than 700 kB of gzipped script', async ({ app, page }) => {
-  const scriptBodies = [];
-  page.on('response', (response) => {
-    if (response.request().resourceType() === 'script') scriptBodies.push(response.body());
+  const scriptSizes = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'script') scriptSizes.push(request.sizes());
   });
   await page.goto('/');
   await app.pressButton('Continue with email');
   await expect(app.getField('Work email')).toBeVisible();
 
-  const byteCount = (await Promise.all(scriptBodies)).reduce(
-    (sum, body) => sum + gzipSync(body).length,
-    0,
-  );
+  const byteCount = sumBy(await Promise.all(scriptSizes), (sizes) => sizes.responseBodySize);
   expect(byteCount).toBeGreaterThan(0);
   expect(byteCount).toBeLessThan(MAX_SIGN_IN_SCRIPT_BYTES);
 });

@@ -1,6 +1,5 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 
 // Expo puts a content hash in the name of every file under these paths.
@@ -25,13 +24,13 @@ const addSecurityHeaders = secureHeaders({
 /** Serves the exported single-page app. Unknown page paths get `index.html` for deep links. */
 export function createWebApp(directory: string) {
   const webApp = new Hono();
-  webApp.use(addSecurityHeaders, compress());
+  webApp.use(addSecurityHeaders);
   webApp.use(async (http, next) => {
     await next();
     const isImmutable = http.res.ok && HASHED_ASSET_PATH.test(http.req.path);
     http.header('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
-  webApp.get('*', serveStatic({ root: directory }));
+  webApp.get('*', serveStatic({ root: directory, precompressed: true }));
   webApp.get('*', async (http, next) =>
     HASHED_ASSET_PATH.test(http.req.path) ? http.notFound() : next(),
   );

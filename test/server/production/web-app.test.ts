@@ -1,7 +1,7 @@
 import { createWebApp } from '@deskfolk/server/http/web-app';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { createTemporaryDirectory } from '../../support/deployment';
 
@@ -13,6 +13,7 @@ async function requestPath(path, headers) {
   const directory = await createTemporaryDirectory();
   await mkdir(join(directory, dirname(SCRIPT_PATH)), { recursive: true });
   await writeFile(join(directory, SCRIPT_PATH), SCRIPT);
+  await writeFile(join(directory, `${SCRIPT_PATH}.gz`), gzipSync(SCRIPT));
   await writeFile(join(directory, 'index.html'), PAGE);
   const response = await createWebApp(directory).request(path, { headers });
   return {
