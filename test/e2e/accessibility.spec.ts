@@ -263,10 +263,11 @@ test('a sheet, a dialog and a picker have no serious violation', async ({
   await expect(app.getButton('Archive')).toBeInViewport();
   await auditScreen(page);
   await app.pressDialogButton('Archive');
-  await app.expectText('Archive Launch?');
+  await expect(app.getControl('dialog', 'Archive Launch?')).toBeVisible();
   await auditScreen(page);
   await app.pressDialogButton('Cancel');
   await app.pressButton('Add people');
-  await app.expectText('Ada Admin');
+  // A modal gets its role only when its opening animation ends.
+  await expect(app.getControl('dialog', 'Add people')).toContainText('Ada Admin');
   await auditScreen(page);
 });

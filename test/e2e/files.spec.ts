@@ -17,6 +17,16 @@ const POLICY_FILE = {
 
 const getPreviewText = (page, text) => page.frameLocator('iframe').getByText(text);
 
+/** Runs in the browser. */
+function countCachedFiles() {
+  return new Promise((resolve) => {
+    indexedDB.open('deskfolk-cache').onsuccess = ({ target }) => {
+      const request = target.result.transaction('files').objectStore('files').count();
+      request.onsuccess = () => resolve(request.result);
+    };
+  });
+}
+
 test('a Word document uploaded to a project opens in the preview', async ({
   app,
   page,
@@ -45,6 +55,7 @@ test('an opened preview stays readable when the API is unreachable', async ({
   await app.openAs(mira, `/files/${file.id}`);
   await expect(getPreviewText(page, POLICY_TEXT)).toBeVisible();
   await expect.poll(app.readStorage).toContain('Policy.txt');
+  await expect.poll(() => page.evaluate(countCachedFiles)).toBe(1);
   await blockApi(page);
   await page.reload();
   await expect(getPreviewText(page, POLICY_TEXT)).toBeVisible();
